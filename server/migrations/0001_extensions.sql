@@ -1,0 +1,3 @@
+-- Up Migration
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;

@@ -1,0 +1,15 @@
+import { Injectable, type NestMiddleware } from "@nestjs/common";
+import type { NextFunction, Request, Response } from "express";
+import { readJsonBody } from "./read-json-body.js";
+
+const JSON_BODY_LIMIT_BYTES = 16 * 1024;
+
+@Injectable()
+export class JsonBodyMiddleware implements NestMiddleware {
+	async use(request: Request, _response: Response, next: NextFunction): Promise<void> {
+		if (request.is("json")) {
+			request.body = (await readJsonBody(request, JSON_BODY_LIMIT_BYTES)).value;
+		}
+		next();
+	}
+}
