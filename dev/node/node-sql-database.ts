@@ -1,0 +1,34 @@
+import { Database } from "node-sqlite3-wasm";
+import type { SqlDatabase, SqlRunResult, SqlValue } from "~/core/platform/sql-database";
+
+export class NodeSqlDatabase implements SqlDatabase {
+	private readonly connection: Database;
+
+	constructor(filePath: string) {
+		this.connection = new Database(filePath);
+		// This build has no shared memory, so WAL, which the phone uses, needs an exclusive lock.
+		this.connection.exec(
+			"PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA synchronous = OFF",
+		);
+	}
+
+	async executeScript(sql: string): Promise<void> {
+		this.connection.exec(sql);
+	}
+
+	async run(sql: string, parameters: SqlValue[]): Promise<SqlRunResult> {
+		const result = this.connection.run(sql, parameters);
+		return { changeCount: result.changes, lastInsertId: Number(result.lastInsertRowid) };
+	}
+
+	async queryAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+		return this.connection.all(sql, parameters) as Row[];
+	}
+
+	/** Rolls back an open transaction, as SQLite does after a kill. */
+	close(): void {
+		if (this.connection.isOpen) {
+			this.connection.close();
+		}
+	}
+}

@@ -1,0 +1,13 @@
+import type { Emitter } from "mitt";
+
+/** A kind of stored data. "tracks" includes albums and artists. */
+export type DataTopic = "tracks" | "playlists" | "history" | "lyrics" | "downloads" | "stations";
+
+export type CoreEventMap = {
+	/** Emitted after the change is committed. */
+	dataChanged: DataTopic;
+	/** Rows were deleted from the tracks table, so files and queue items can refer to nothing. */
+	tracksRemoved: undefined;
+};
+
+export type CoreEvents = Emitter<CoreEventMap>;

@@ -1,0 +1,33 @@
+import type { AxiosInstance } from "axios";
+import type { Configuration } from "./configuration";
+import type {
+	AppLifecycle,
+	Clock,
+	NetworkMonitor,
+	OAuthBrowser,
+	Permissions,
+	RandomSource,
+} from "./device";
+import type { FileSystem } from "./file-system";
+import type { ImageTools } from "./image-tools";
+import type { MusicStorage } from "./music-storage";
+import type { SqlDatabase } from "./sql-database";
+import type { KeyValueStore, SecureStore } from "./stores";
+
+/** Everything that the core needs from the device. An entry point supplies the implementations. */
+export interface Platform {
+	configuration: Configuration;
+	sqlDatabase: SqlDatabase;
+	keyValueStore: KeyValueStore;
+	secureStore: SecureStore;
+	fileSystem: FileSystem;
+	musicStorage: MusicStorage;
+	imageTools: ImageTools;
+	httpClient: AxiosInstance;
+	clock: Clock;
+	randomSource: RandomSource;
+	networkMonitor: NetworkMonitor;
+	appLifecycle: AppLifecycle;
+	permissions: Permissions;
+	oauthBrowser: OAuthBrowser;
+}
