@@ -7,6 +7,7 @@ import {
 	Logger,
 } from "@nestjs/common";
 import type { Request, Response } from "express";
+import { RateLimitException } from "../rate-limit/rate-limit.exceptions.js";
 import { ApiException } from "./api.exception.js";
 import { describeError } from "./describe-error.js";
 import type { ErrorDto } from "./error.dto.js";
@@ -17,6 +18,7 @@ export class ErrorFilter implements ExceptionFilter {
 
 	catch(error: unknown, host: ArgumentsHost): void {
 		const request = host.switchToHttp().getRequest<Request>();
+		const response = host.switchToHttp().getResponse<Response>();
 		const body = toErrorDto(error);
 		if (body.statusCode >= HttpStatus.INTERNAL_SERVER_ERROR) {
 			// The error object itself is not logged: a database error's fields can hold row contents.
@@ -24,7 +26,10 @@ export class ErrorFilter implements ExceptionFilter {
 			const detail = isUnexpected ? error.stack : describeError(error);
 			this.logger.error(`${request.method} ${request.path}: ${detail}`);
 		}
-		host.switchToHttp().getResponse<Response>().status(body.statusCode).json(body);
+		if (error instanceof RateLimitException) {
+			response.setHeader("Retry-After", error.retryAfterSeconds);
+		}
+		response.status(body.statusCode).json(body);
 	}
 }
 

@@ -3,6 +3,7 @@ import { Reflector } from "@nestjs/core";
 import { ThrottlerModule, type ThrottlerModuleOptions } from "@nestjs/throttler";
 import { Configuration } from "../configuration/configuration.js";
 import { RATE_LIMIT_POLICIES, RateLimitPolicy } from "./rate-limit.decorator.js";
+import { RATE_LIMIT_MESSAGE } from "./rate-limit.exceptions.js";
 import { RateLimitRepository } from "./rate-limit.repository.js";
 
 function createThrottlerOptions(
@@ -14,7 +15,7 @@ function createThrottlerOptions(
 		RATE_LIMIT_POLICIES[reflector.get(RateLimitPolicy, context.getHandler())];
 	return {
 		storage,
-		errorMessage: "Rate limit exceeded",
+		errorMessage: RATE_LIMIT_MESSAGE,
 		throttlers: [
 			{
 				limit: (context) => configuration[getPolicy(context).limitVariable],
@@ -28,7 +29,6 @@ function createThrottlerOptions(
 @Module({
 	imports: [
 		ThrottlerModule.forRootAsync({
-			imports: [],
 			inject: [Configuration, RateLimitRepository, Reflector],
 			useFactory: createThrottlerOptions,
 		}),

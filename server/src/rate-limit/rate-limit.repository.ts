@@ -32,8 +32,4 @@ export class RateLimitRepository implements ThrottlerStorage {
 			timeToBlockExpire: remainingSeconds,
 		};
 	}
-
-	async deleteExpired(): Promise<void> {
-		await this.database.query("DELETE FROM rate_limit_windows WHERE expires_at <= now()");
-	}
 }

@@ -1,0 +1,100 @@
+import { Injectable } from "@nestjs/common";
+import { DatabaseService } from "../database/database.service.js";
+import type { StationDto, StationOrigin } from "./station.dto.js";
+
+export interface StationRecord extends StationDto {
+	popularity: number;
+}
+
+export const SEARCH_RESULT_LIMIT = 50;
+
+export const STATION_COLUMNS = `id, name, stream_url AS "streamUrl", logo_url AS "logoUrl",
+	country, category`;
+
+/** From best to worst, for the normalized query in $1: the whole name, its start, a word's start. */
+const MATCH_TIERS = [
+	"search_name = $1",
+	"search_name LIKE $1 || '%'",
+	"search_name LIKE '% ' || $1 || '%'",
+];
+
+export const SEARCH_ORDER = `CASE
+	${MATCH_TIERS.map((condition, rank) => `WHEN ${condition} THEN ${rank}`).join(" ")}
+	ELSE ${MATCH_TIERS.length} END, popularity DESC, id`;
+
+@Injectable()
+export class StationRepository {
+	constructor(private readonly database: DatabaseService) {}
+
+	async normalizeName(name: string): Promise<string> {
+		const { normalizedName } = await this.database.queryOne<{ normalizedName: string }>(
+			`SELECT normalize_station_name($1) AS "normalizedName"`,
+			[name],
+		);
+		return normalizedName;
+	}
+
+	/**
+	 * Every result is among the most popular matches of its own tier, so only those are ranked.
+	 * Sorting all matches instead would read much of the table for a word such as "radio".
+	 */
+	search(normalizedQuery: string): Promise<StationDto[]> {
+		const patterns = [...new Set(normalizedQuery.split(" "))].map((word) => `%${word}%`);
+		const allWords = patterns.map((_, index) => `search_name LIKE $${index + 2}`).join(" AND ");
+		const candidates = [...MATCH_TIERS, allWords].map(
+			(condition) => `(SELECT id FROM stations WHERE ${condition}
+				ORDER BY popularity DESC, id LIMIT ${SEARCH_RESULT_LIMIT})`,
+		);
+		return this.database.query<StationDto>(
+			`SELECT ${STATION_COLUMNS} FROM stations WHERE id IN (${candidates.join(" UNION ALL ")})
+			ORDER BY ${SEARCH_ORDER} LIMIT ${SEARCH_RESULT_LIMIT}`,
+			[normalizedQuery, ...patterns],
+		);
+	}
+
+	/** Rows are written in id order, so that concurrent imports cannot deadlock. */
+	async upsert(stations: StationRecord[], origin: StationOrigin): Promise<void> {
+		await this.database.query(
+			`INSERT INTO stations (id, name, search_name, stream_url, logo_url, country, category,
+				popularity, origin, imported_at)
+			SELECT DISTINCT ON (id) id, name, normalize_station_name(name), "streamUrl", "logoUrl",
+				country, category, popularity, $2, now()
+			FROM json_to_recordset($1) AS station (id text, name text, "streamUrl" text,
+				"logoUrl" text, country text, category text, popularity integer)
+			ORDER BY id
+			ON CONFLICT (id) DO UPDATE SET name = excluded.name, search_name = excluded.search_name,
+				stream_url = excluded.stream_url, logo_url = excluded.logo_url,
+				country = excluded.country, category = excluded.category,
+				popularity = excluded.popularity, imported_at = excluded.imported_at
+			WHERE stations.origin = excluded.origin`,
+			[JSON.stringify(stations), origin],
+		);
+	}
+
+	async listCuratedStreamUrls(): Promise<string[]> {
+		const rows = await this.database.query<{ streamUrl: string }>(
+			`SELECT stream_url AS "streamUrl" FROM stations WHERE origin = 'curated'`,
+		);
+		return rows.map((row) => row.streamUrl);
+	}
+
+	async deleteCuratedExcept(retainedIds: string[]): Promise<void> {
+		await this.database.query("DELETE FROM stations WHERE origin = 'curated' AND id <> ALL ($1)", [
+			retainedIds,
+		]);
+	}
+
+	async deleteStaleDirectoryStations(maximumAgeDays: number): Promise<number> {
+		const rows = await this.database.query(
+			`DELETE FROM stations
+			WHERE origin = 'directory' AND imported_at < now() - make_interval(days => $1) RETURNING 1`,
+			[maximumAgeDays],
+		);
+		return rows.length;
+	}
+
+	/** Refreshes the planner's statistics and the visibility map that index-only scans need. */
+	async vacuumTable(): Promise<void> {
+		await this.database.query("VACUUM (ANALYZE) stations");
+	}
+}
