@@ -1,0 +1,149 @@
+import type { PageRange } from "../models/sort";
+import type { DownloadState, Track } from "../models/track";
+import { runInBackground } from "../utilities/async";
+import type { ReadonlyValue } from "../utilities/observable-value";
+import type { DownloadDependencies } from "./dependencies";
+import { DownloadFiles } from "./download-files";
+import { DownloadQueue } from "./download-queue";
+import { DownloadRepository, type DownloadRow } from "./download-repository";
+import type { WaitReason } from "./network-policy";
+import type { FailureCause } from "./transfer-error";
+import type { TransferService } from "./transfer-service";
+
+export interface DownloadItem extends Omit<DownloadRow, "trackId"> {
+	track: Track;
+}
+
+export interface DownloadSummary {
+	/** Queued and downloading tracks. */
+	pendingCount: number;
+	failedCount: number;
+	doneCount: number;
+	usedBytes: number;
+	freeBytes: number;
+}
+
+export interface DownloadServiceDependencies extends DownloadDependencies {
+	transfers: TransferService;
+	waitReason: ReadonlyValue<WaitReason | null>;
+}
+
+/** Each command resolves when the new state is stored, and ignores tracks that it does not apply to. */
+export class DownloadService {
+	/** The fraction from 0 to 1 of each track that is downloading, by track id. */
+	readonly progress: ReadonlyValue<ReadonlyMap<number, number>>;
+	/** Why queued tracks do not start. */
+	readonly waitReason: ReadonlyValue<WaitReason | null>;
+	private readonly repository: DownloadRepository;
+	private readonly files: DownloadFiles;
+	private readonly queue: DownloadQueue;
+
+	constructor(private readonly dependencies: DownloadServiceDependencies) {
+		this.repository = new DownloadRepository(dependencies);
+		this.files = new DownloadFiles(dependencies, this.repository);
+		this.queue = new DownloadQueue({
+			...dependencies,
+			repository: this.repository,
+			files: this.files,
+		});
+		this.progress = this.queue.progress;
+		this.waitReason = dependencies.waitReason;
+	}
+
+	/** Continues the work of the previous launch in the background. */
+	start(): void {
+		const { events, networkType } = this.dependencies;
+		const updateInBackground = (changeState?: () => Promise<unknown>): void =>
+			runInBackground("Updating downloads", this.queue.update(changeState));
+		updateInBackground(() => this.queue.recoverJobs());
+		updateInBackground(() => this.files.reconcile());
+		events.on("tracksRemoved", () => updateInBackground(() => this.files.reconcile()));
+		this.waitReason.subscribe((waitReason) => {
+			if (waitReason !== null) {
+				this.queue.abortAllJobs();
+			}
+			updateInBackground();
+		});
+		// A request can fail before the loss of its network is reported.
+		networkType.subscribe(() => updateInBackground(() => this.enqueueFailed("unreachable")));
+	}
+
+	/** Also retries a failed track. */
+	enqueue(trackIds: number[]): Promise<void> {
+		return this.queue.update(() => this.repository.applyEvent("enqueue", trackIds));
+	}
+
+	retryFailed(): Promise<void> {
+		return this.queue.update(() => this.enqueueFailed());
+	}
+
+	/** Stops queued and running downloads, and dismisses failed ones. */
+	cancel(trackIds: number[]): Promise<void> {
+		return this.queue.update(() => this.repository.applyEvent("cancel", trackIds));
+	}
+
+	cancelPending(): Promise<void> {
+		return this.queue.update(() => this.cancelInStates(["queued", "downloading"]));
+	}
+
+	dismissFailed(): Promise<void> {
+		return this.queue.update(() => this.cancelInStates(["failed"]));
+	}
+
+	/** Deletes finished downloads. */
+	delete(trackIds: number[]): Promise<void> {
+		return this.queue.update(() => this.files.deleteFiles(trackIds));
+	}
+
+	/** Deletes every finished download. */
+	deleteAll(): Promise<void> {
+		return this.queue.update(async () => {
+			const files = await this.repository.listFiles();
+			await this.files.deleteFiles(files.map((file) => file.trackId));
+		});
+	}
+
+	/** Resets the track to `none` if its file is really gone. */
+	reportMissingFile(trackId: number): Promise<void> {
+		return this.queue.update(() => this.files.resetIfMissing(trackId));
+	}
+
+	getFailureCause(trackId: number): Promise<FailureCause | null> {
+		return this.repository.getFailureCause(trackId);
+	}
+
+	async getSummary(): Promise<DownloadSummary> {
+		const totals = await this.repository.listStateTotals();
+		const countTracks = (state: DownloadState): number =>
+			totals.find((total) => total.state === state)?.trackCount ?? 0;
+		return {
+			pendingCount: countTracks("queued") + countTracks("downloading"),
+			failedCount: countTracks("failed"),
+			doneCount: countTracks("done"),
+			usedBytes: totals.reduce((sum, total) => sum + total.sizeBytes, 0),
+			freeBytes: await this.dependencies.platform.fileSystem.getFreeBytes(),
+		};
+	}
+
+	/** Lists failed, then pending, then finished downloads. */
+	async listItems(page: PageRange): Promise<DownloadItem[]> {
+		const rows = await this.repository.listRows(page);
+		const tracks = await this.dependencies.library.getTracks(rows.map((row) => row.trackId));
+		const tracksById = new Map(tracks.map((track) => [track.id, track]));
+		return rows.flatMap(({ trackId, ...details }) => {
+			const track = tracksById.get(trackId);
+			return track ? [{ track, ...details }] : [];
+		});
+	}
+
+	private async enqueueFailed(failureCause?: FailureCause): Promise<void> {
+		const trackIds = await this.repository.listTrackIds("failed", { failureCause });
+		await this.repository.applyEvent("enqueue", trackIds);
+	}
+
+	private async cancelInStates(states: Exclude<DownloadState, "none">[]): Promise<void> {
+		for (const state of states) {
+			await this.repository.applyEvent("cancel", await this.repository.listTrackIds(state));
+		}
+	}
+}
