@@ -31,13 +31,17 @@ export interface TestServer extends TestInstance {
 	close(): Promise<void>;
 }
 
+export function createTestDatabaseUrl(): string {
+	const databaseName = `tunebrook_test_${randomUUID().replaceAll("-", "")}`;
+	return replaceDatabaseName(LOCAL_DATABASE_URL, databaseName);
+}
+
 /** Starts the application on a free port, with a fresh migrated database and an SMTP server. */
 export async function startTestServer(
 	overrides: Environment = {},
 	appModule: Type = AppModule,
 ): Promise<TestServer> {
-	const databaseName = `tunebrook_test_${randomUUID().replaceAll("-", "")}`;
-	const DATABASE_URL = replaceDatabaseName(LOCAL_DATABASE_URL, databaseName);
+	const DATABASE_URL = createTestDatabaseUrl();
 	await prepareDatabase(DATABASE_URL);
 	const smtp = new LocalSmtpServer();
 	const SMTP_URL = await smtp.start();

@@ -9,7 +9,7 @@ import { SessionService } from "../session/session.service.js";
 import { RequestCodeDto, VerifyCodeDto } from "./auth.dto.js";
 import { AuthService } from "./auth.service.js";
 
-const BODY_ERRORS = { 400: "The body is invalid.", 413: "The body exceeds 16 KB." };
+const BODY_ERRORS = { 400: "The body is invalid.", 413: "The body exceeds 2 KB." };
 
 @Controller("auth")
 export class AuthController {

@@ -43,29 +43,35 @@ export class BackupRepository {
 	}
 
 	/** Stores the first backup. Returns undefined when one exists or the account is deleted. */
-	async insert(accountId: string, document: string): Promise<BackupMetaDto | undefined> {
-		const [meta] = await this.database.query<BackupMetaDto>(
+	insert(accountId: string, document: string): Promise<BackupMetaDto | undefined> {
+		return this.runWrite(
 			`INSERT INTO backups (account_id, version, document, document_hash, updated_at)
 			SELECT id, 1, $2, $3, now() FROM accounts WHERE id = $1 FOR KEY SHARE
 			ON CONFLICT (account_id) DO NOTHING
 			RETURNING ${META_COLUMNS}`,
 			[accountId, document, hashDocument(document)],
 		);
-		return meta;
 	}
 
 	/** Compares and replaces in one statement. Returns undefined when the version differs. */
-	async update(
+	update(
 		accountId: string,
 		document: string,
 		expectedVersion: number,
 	): Promise<BackupMetaDto | undefined> {
-		const [meta] = await this.database.query<BackupMetaDto>(
+		return this.runWrite(
 			`UPDATE backups
 			SET version = version + 1, document = $2, document_hash = $3, updated_at = now()
 			WHERE account_id = $1 AND version = $4
 			RETURNING ${META_COLUMNS}`,
 			[accountId, document, hashDocument(document), expectedVersion],
+		);
+	}
+
+	/** With autocommit, PostgreSQL would still commit the statement after this process has died. */
+	private async runWrite(sql: string, values: unknown[]): Promise<BackupMetaDto | undefined> {
+		const [meta] = await this.database.runTransaction((transaction) =>
+			transaction.query<BackupMetaDto>(sql, values),
 		);
 		return meta;
 	}

@@ -1,11 +1,7 @@
-import { afterAll, beforeAll, expect, it } from "vitest";
-import { startTestServer, type TestServer } from "../../test/test-server.js";
+import { expect, it } from "vitest";
+import { useTestServer } from "../../test/use-test-server.js";
 
-let server: TestServer;
-beforeAll(async () => {
-	server = await startTestServer();
-});
-afterAll(() => server.close());
+const server = useTestServer();
 
 it("reports ok when the database answers", async () => {
 	const response = await server.http.get("/health").expect(200);

@@ -2,7 +2,8 @@ import { Injectable, type NestMiddleware } from "@nestjs/common";
 import type { NextFunction, Request, Response } from "express";
 import { readJsonBody } from "./read-json-body.js";
 
-const JSON_BODY_LIMIT_BYTES = 16 * 1024;
+// Also bounds the nesting depth, which class-transformer traverses recursively.
+const JSON_BODY_LIMIT_BYTES = 2 * 1024;
 
 @Injectable()
 export class JsonBodyMiddleware implements NestMiddleware {
