@@ -15,7 +15,6 @@ const ERRORS = {
 	signInRequired: { result: 1000, error: "Log in required." },
 	noDirectoryId: { result: 1002, error: "No full path or folderid provided." },
 	noFileId: { result: 1004, error: "No fileid or path provided." },
-	invalidBitrate: { result: 1020, error: "Invalid audio bitrate." },
 	noDirectory: { result: 2005, error: "Directory does not exist." },
 	noFile: { result: 2009, error: "File not found." },
 	invalidToken: { result: 2094, error: "Invalid 'access_token' provided." },
@@ -85,8 +84,12 @@ function createApiRouter(account: FakeCloudAccount): Router {
 		})
 		.get("/getaudiolink", (request, response) => {
 			const bitrateKbps = Number(request.query.abitrate ?? 192);
-			const isValid = bitrateKbps >= 16 && bitrateKbps <= 320;
-			response.json(isValid ? createLink(request, "audio") : ERRORS.invalidBitrate);
+			if (bitrateKbps >= 16 && bitrateKbps <= 320) {
+				response.json(createLink(request, "audio"));
+			} else {
+				// The reference gives the range, but no result code for a value outside it.
+				response.sendStatus(400);
+			}
 		});
 }
 

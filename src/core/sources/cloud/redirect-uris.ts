@@ -12,7 +12,7 @@ export function getRedirectUri(provider: CloudProvider, clientId: string): strin
 			return `${APP_ID}:/oauth2redirect`;
 		case "dropbox":
 		case "oneDrive":
-			return `${APP_SCHEME}://oauth2redirect`;
+			return `${APP_SCHEME}://oauth/redirect`;
 		// Box and pCloud document no custom scheme apart from those of their own mobile clients.
 		case "box":
 			return `boxsdk-${clientId}://boxsdkoauth2redirect`;

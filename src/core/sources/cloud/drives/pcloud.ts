@@ -1,5 +1,6 @@
 import type { AxiosResponse } from "axios";
 import { z } from "zod";
+import type { StreamRequest } from "../../source-client";
 import { SourceError } from "../../source-error";
 import { type ApiRequest, type CloudApi, createLinkRequest } from "../cloud-api";
 import type { CloudDrive } from "../cloud-drive";
@@ -84,9 +85,23 @@ function fetchFileLink(api: CloudApi, fileId: string): Promise<string> {
 	return fetchLink(api, { path: "/getfilelink", params: { fileid: fileId } });
 }
 
-function fetchTranscodeLink(api: CloudApi, fileId: string, bitrateKbps: number): Promise<string> {
+async function resolveTranscodeRequest(
+	api: CloudApi,
+	fileId: string,
+	bitrateKbps: number,
+	startMs: number,
+): Promise<StreamRequest> {
 	const abitrate = Math.min(Math.max(bitrateKbps, MIN_BITRATE_KBPS), MAX_BITRATE_KBPS);
-	return fetchLink(api, { path: "/getaudiolink", params: { fileid: fileId, abitrate } });
+	const link = await fetchLink(api, {
+		path: "/getaudiolink",
+		params: { fileid: fileId, abitrate },
+	});
+	const startSeconds = Math.floor(startMs / 1000);
+	const url = new URL(link);
+	if (startSeconds > 0) {
+		url.searchParams.set("start", String(startSeconds));
+	}
+	return { url: url.href, headers: {}, isTranscoded: true, startMs: startSeconds * 1000 };
 }
 
 export const pCloud: CloudDrive = {
@@ -111,13 +126,10 @@ export const pCloud: CloudDrive = {
 				modifiedAt: entry.modified * 1000,
 			}));
 		},
-		resolveStreamRequest: async (track, options) => {
-			if (options?.maxBitrateKbps === undefined) {
-				return createLinkRequest(await fetchFileLink(api, track.remoteId));
-			}
-			const url = await fetchTranscodeLink(api, track.remoteId, options.maxBitrateKbps);
-			return { ...createLinkRequest(url), isTranscoded: true };
-		},
+		resolveStreamRequest: async ({ remoteId }, { maxBitrateKbps, startMs = 0 } = {}) =>
+			maxBitrateKbps === undefined
+				? createLinkRequest(await fetchFileLink(api, remoteId))
+				: resolveTranscodeRequest(api, remoteId, maxBitrateKbps, startMs),
 		readFile: async (fileId) => api.readLink(await fetchFileLink(api, fileId)),
 	}),
 };
