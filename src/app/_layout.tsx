@@ -1,0 +1,6 @@
+export {
+	RootErrorBoundary as ErrorBoundary,
+	RootLayout as default,
+} from "~/pages/shell/root-layout";
+
+export const unstable_settings = { anchor: "(tabs)" };

@@ -1,0 +1,38 @@
+import { useAtom } from "jotai";
+import { type ReactElement, useEffect } from "react";
+import { Platform, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FullWindowOverlay } from "react-native-screens";
+import { ToastHost } from "~/primitives/toast";
+import { useTabShellInsets } from "~/state/layout";
+import { sheetsAtom } from "./sheet-stack";
+import { SheetView } from "./sheet-view";
+
+/** Renders the sheets and the toast above every screen. */
+export function OverlayHost(): ReactElement {
+	const [sheets, setSheets] = useAtom(sheetsAtom);
+	const insets = useTabShellInsets();
+	const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
+	// Android keeps the process for playback after it destroys the screens.
+	useEffect(() => () => setSheets([]), [setSheets]);
+
+	const overlays = (
+		<>
+			{sheets.map((sheet) => (
+				<SheetView key={sheet.id} sheet={sheet} isTopSheet={sheet === topSheet} />
+			))}
+			<ToastHost bottomOffset={insets.bottom + 8} />
+		</>
+	);
+	if (Platform.OS !== "ios") {
+		return overlays;
+	}
+	// iOS presents a modal route in its own view controller, which covers the root view.
+	return (
+		<FullWindowOverlay unstable_accessibilityContainerViewIsModal={topSheet !== undefined}>
+			<GestureHandlerRootView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+				{overlays}
+			</GestureHandlerRootView>
+		</FullWindowOverlay>
+	);
+}

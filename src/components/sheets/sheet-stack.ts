@@ -1,0 +1,56 @@
+import { atom, getDefaultStore } from "jotai";
+import type { ReactNode } from "react";
+import { Keyboard } from "react-native";
+import { createUuid } from "~/core/utilities/identifiers";
+
+export interface SheetOptions {
+	/** Called once, however the sheet closes. */
+	onClose?: () => void;
+	/** Stops a drag or a tap outside from closing the sheet, so that typed text is not lost. */
+	isPersistent?: boolean;
+}
+
+export interface Sheet extends SheetOptions {
+	id: string;
+	/** The accessibility label. */
+	label: string;
+	content: ReactNode;
+	/** True during the closing animation. */
+	isClosing: boolean;
+}
+
+/** The top sheet is last. */
+export const sheetsAtom = atom<Sheet[]>([]);
+
+const store = getDefaultStore();
+
+/** Opens a bottom sheet above every screen. Its content can use the services and the router. */
+export function openSheet(
+	label: string,
+	renderContent: (close: () => void) => ReactNode,
+	options: SheetOptions = {},
+): void {
+	const id = createUuid();
+	const content = renderContent(() => closeSheet(id));
+	Keyboard.dismiss();
+	store.set(sheetsAtom, (sheets) => [
+		...sheets,
+		{ ...options, id, label, content, isClosing: false },
+	]);
+}
+
+export function closeSheet(id: string): void {
+	const sheet = store.get(sheetsAtom).find((candidate) => candidate.id === id);
+	if (!sheet || sheet.isClosing) {
+		return;
+	}
+	Keyboard.dismiss();
+	store.set(sheetsAtom, (sheets) =>
+		sheets.map((other) => (other === sheet ? { ...sheet, isClosing: true } : other)),
+	);
+	sheet.onClose?.();
+}
+
+export function removeSheet(id: string): void {
+	store.set(sheetsAtom, (sheets) => sheets.filter((sheet) => sheet.id !== id));
+}

@@ -1,0 +1,49 @@
+import {
+	DarkTheme,
+	DefaultTheme,
+	type ErrorBoundaryProps,
+	Stack,
+	ThemeProvider,
+} from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useAtomValue } from "jotai";
+import { type ReactElement, useEffect, useMemo } from "react";
+import { View } from "react-native";
+import { StyleSheet, UnistylesRuntime, useUnistyles } from "react-native-unistyles";
+import { Screen } from "~/components/screen/screen";
+import { OverlayHost } from "~/components/sheets/overlay-host";
+import { sheetsAtom } from "~/components/sheets/sheet-stack";
+import { ErrorState } from "~/components/states/empty-state";
+
+export function RootLayout(): ReactElement {
+	const { theme } = useUnistyles();
+	const isSheetOpen = useAtomValue(sheetsAtom).some((sheet) => !sheet.isClosing);
+	const { background } = theme.colors;
+	const navigationTheme = useMemo(() => {
+		const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
+		return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+	}, [theme.isDark, background]);
+	useEffect(() => UnistylesRuntime.setRootViewBackgroundColor(background), [background]);
+
+	return (
+		<ThemeProvider value={navigationTheme}>
+			<StatusBar style={theme.isDark ? "light" : "dark"} />
+			<View aria-hidden={isSheetOpen} style={styles.screens}>
+				<Stack screenOptions={{ headerShown: false }}>
+					<Stack.Screen name="(tabs)" />
+				</Stack>
+			</View>
+			<OverlayHost />
+		</ThemeProvider>
+	);
+}
+
+export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+	return (
+		<Screen header="none">
+			<ErrorState error={error} onRetry={retry} />
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { type ColorName, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { Icon, type IconComponent } from "./icon";
+import { Pressable } from "./pressable";
+import { Text } from "./text";
+
+interface ChipProps {
+	label: string;
+	onPress: () => void;
+	/** "tab" switches a view, "filter" is an outlined toggle, and "menu" opens a sheet. */
+	variant?: "tab" | "filter" | "menu";
+	isSelected?: boolean;
+	icon?: IconComponent;
+}
+
+export function Chip({
+	label,
+	onPress,
+	variant = "tab",
+	isSelected = false,
+	icon,
+}: ChipProps): ReactElement {
+	const isTab = variant === "tab";
+	const selectedColor: ColorName = isTab ? "onFilled" : "accent";
+	const color = isSelected ? selectedColor : "text";
+	const accessibilityProps = {
+		tab: { role: "tab", "aria-selected": isSelected },
+		filter: { role: "checkbox", "aria-checked": isSelected },
+		menu: { role: "button" },
+	} as const;
+	return (
+		<Pressable {...accessibilityProps[variant]} onPress={onPress} style={styles.target}>
+			<View style={[styles.chip, isTab ? styles.tab(isSelected) : styles.outlined(isSelected)]}>
+				{icon && <Icon icon={icon} size={16} color={color} />}
+				<Text variant="label" color={color} numberOfLines={1}>
+					{label}
+				</Text>
+			</View>
+		</Pressable>
+	);
+}
+
+interface ChipRowProps {
+	children: ReactNode;
+	/** "tablist" for chips of the "tab" variant. */
+	role?: "tablist";
+}
+
+/** A full-width row that scrolls sideways when its chips overflow. */
+export function ChipRow({ children, role }: ChipRowProps): ReactElement {
+	return (
+		<View>
+			<ScrollView
+				horizontal
+				showsHorizontalScrollIndicator={false}
+				keyboardShouldPersistTaps="handled"
+			>
+				<View role={role} style={styles.row}>
+					{children}
+				</View>
+			</ScrollView>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: { flexDirection: "row", gap: theme.space(1), paddingHorizontal: SCREEN_MARGIN },
+	target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.space(0.75),
+		borderRadius: theme.radius.full,
+	},
+	tab: (isSelected: boolean) => ({
+		paddingHorizontal: theme.space(2),
+		paddingVertical: theme.space(1),
+		backgroundColor: isSelected ? theme.colors.text : theme.colors.tonal,
+	}),
+	outlined: (isSelected: boolean) => ({
+		paddingHorizontal: theme.space(1.5),
+		paddingVertical: theme.space(0.625),
+		borderWidth: 1,
+		borderColor: isSelected ? theme.colors.accent : theme.colors.outline,
+	}),
+}));

@@ -1,0 +1,20 @@
+import { StyleSheet, UnistylesRuntime } from "react-native-unistyles";
+import type { Settings } from "~/core/settings/settings";
+import { type Theme, themes } from "./themes";
+
+declare module "react-native-unistyles" {
+	export interface UnistylesThemes {
+		light: Theme;
+		dark: Theme;
+	}
+}
+
+// Colors stay literal values, because gradients and animations compute with them.
+StyleSheet.configure({ themes, settings: { adaptiveThemes: true, CSSVars: false } });
+
+export function applyThemeSetting(setting: Settings["theme"]): void {
+	UnistylesRuntime.setAdaptiveThemes(setting === "auto");
+	if (setting !== "auto") {
+		UnistylesRuntime.setTheme(setting);
+	}
+}
