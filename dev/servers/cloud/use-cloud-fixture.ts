@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { afterEach, beforeEach, jest } from "@jest/globals";
 import axios from "axios";
 import type { RequestHandler } from "express";
 import type { CloudProvider } from "~/core/models/source";
