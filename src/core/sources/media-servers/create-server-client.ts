@@ -1,5 +1,7 @@
 import type { ServerProvider } from "~/core/models/source";
 import type { SourceClient, SourceClientContext } from "../source-client";
+import { MediaBrowserClient } from "./media-browser/media-browser-client";
+import { PlexClient } from "./plex/plex-client";
 import { SubsonicClient } from "./subsonic/subsonic-client";
 
 export function createServerClient(
@@ -10,5 +12,14 @@ export function createServerClient(
 	if (baseUrl === null) {
 		throw new Error(`A source of provider "${provider}" requires a baseUrl.`);
 	}
-	return new SubsonicClient({ ...context, baseUrl });
+	switch (provider) {
+		case "subsonic":
+		case "navidrome":
+			return new SubsonicClient({ ...context, baseUrl });
+		case "jellyfin":
+		case "emby":
+			return new MediaBrowserClient(provider, { ...context, baseUrl });
+		case "plex":
+			return new PlexClient({ ...context, baseUrl });
+	}
 }

@@ -1,5 +1,4 @@
 import type { ZodType } from "zod";
-import type { LyricLine } from "~/core/models/lyrics";
 import type { CredentialStore, SourceClientContext } from "../source-client";
 import { hasSourceErrorCode, SourceError } from "../source-error";
 
@@ -33,7 +32,7 @@ export async function readCredential<Credential>(
 	}
 }
 
-export function convertNotFoundToNoLyrics(error: unknown): LyricLine[] {
+export function convertNotFoundToEmptyList(error: unknown): never[] {
 	if (hasSourceErrorCode(error, "notFound")) {
 		return [];
 	}

@@ -10,7 +10,7 @@ import type {
 } from "../../source-client";
 import {
 	COVER_SIZE_PIXELS,
-	convertNotFoundToNoLyrics,
+	convertNotFoundToEmptyList,
 	readCredential,
 	type ServerClientContext,
 } from "../server-requests";
@@ -68,7 +68,7 @@ export class SubsonicClient implements SourceClient {
 	}
 
 	async fetchLyrics(lyricsId: string): Promise<LyricLine[]> {
-		return fetchSubsonicLyrics(await this.createApi(), lyricsId).catch(convertNotFoundToNoLyrics);
+		return fetchSubsonicLyrics(await this.createApi(), lyricsId).catch(convertNotFoundToEmptyList);
 	}
 
 	private async createApi(): Promise<SubsonicApi> {

@@ -13,6 +13,7 @@ import {
 	SubsonicError,
 } from "./subsonic-api";
 
+const DEFAULT_PORTS = { subsonic: 4040, navidrome: 4533 };
 const SALT_BYTE_COUNT = 8;
 /** The specification has 41 and 42. Servers that predate tokens answer 10 or 30. */
 const TOKEN_UNSUPPORTED_CODES = [10, 30, 41, 42];
@@ -70,11 +71,11 @@ async function createCredential(
 }
 
 export async function signInToSubsonic(
-	defaultPort: number,
+	provider: keyof typeof DEFAULT_PORTS,
 	login: ServerLogin,
 	platform: SignInPlatform,
 ): Promise<ServerAccount> {
-	const { baseUrl } = await locateServer(createProbe(defaultPort), login, platform);
+	const { baseUrl } = await locateServer(createProbe(DEFAULT_PORTS[provider]), login, platform);
 	const credential = await createCredential(baseUrl, login, platform);
 	return {
 		// The protocol has no server id. The scheme is left out, so that enabling TLS keeps the id.

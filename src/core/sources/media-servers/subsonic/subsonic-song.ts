@@ -75,7 +75,7 @@ export function convertSong(song: Song, context: SongContext): ListedTrack | nul
 		remoteId: song.id,
 		contentId: null,
 		format,
-		sizeBytes: song.size || null,
+		sizeBytes: song.size && song.size > 0 ? song.size : null,
 		path: joinPath(context.rootName, path),
 		modifiedAt: null,
 		tags: {
