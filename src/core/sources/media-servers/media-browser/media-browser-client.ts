@@ -6,10 +6,10 @@ import { createUuid } from "~/core/utilities/identifiers";
 import type {
 	ListingOptions,
 	ListingPage,
-	SourceClient,
 	StreamOptions,
 	StreamRequest,
 } from "../../source-client";
+import { MediaServerClient } from "../media-server-client";
 import {
 	COVER_SIZE_PIXELS,
 	convertNotFoundToEmptyList,
@@ -53,20 +53,20 @@ const LYRICS_SCHEMAS: Record<MediaBrowserProvider, ZodType<LyricLine[]>> = {
 		),
 };
 
-export class MediaBrowserClient implements SourceClient {
-	readonly canTranscode = true;
-
+export class MediaBrowserClient extends MediaServerClient {
 	constructor(
 		private readonly provider: MediaBrowserProvider,
 		private readonly context: ServerClientContext,
-	) {}
+	) {
+		super();
+	}
 
 	async listDirectories(parent: SourceDirectory | null): Promise<SourceDirectory[]> {
 		const { library } = await this.openSession();
 		return parent === null ? library.listRoots() : library.listChildren(parent);
 	}
 
-	async *listTracks(
+	protected async *fetchTrackPages(
 		directory: SourceDirectory,
 		options: ListingOptions,
 	): AsyncGenerator<ListingPage> {

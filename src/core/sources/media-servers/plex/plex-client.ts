@@ -5,10 +5,10 @@ import { createUuid } from "~/core/utilities/identifiers";
 import type {
 	ListingOptions,
 	ListingPage,
-	SourceClient,
 	StreamOptions,
 	StreamRequest,
 } from "../../source-client";
+import { MediaServerClient } from "../media-server-client";
 import {
 	COVER_SIZE_PIXELS,
 	convertNotFoundToEmptyList,
@@ -23,10 +23,10 @@ import { fetchPlexLyrics } from "./plex-lyrics";
 const MP3_TRANSCODE_TARGET =
 	"add-transcode-target(type=musicProfile&context=streaming&protocol=http&container=mp3&audioCodec=mp3)";
 
-export class PlexClient implements SourceClient {
-	readonly canTranscode = true;
-
-	constructor(private readonly context: ServerClientContext) {}
+export class PlexClient extends MediaServerClient {
+	constructor(private readonly context: ServerClientContext) {
+		super();
+	}
 
 	async listDirectories(parent: SourceDirectory | null): Promise<SourceDirectory[]> {
 		const api = await this.createApi();
@@ -36,7 +36,7 @@ export class PlexClient implements SourceClient {
 		return (await readPlexDirectory(api, parent)).directories;
 	}
 
-	async *listTracks(
+	protected async *fetchTrackPages(
 		directory: SourceDirectory,
 		options: ListingOptions,
 	): AsyncGenerator<ListingPage> {

@@ -4,10 +4,10 @@ import type { TrackLocator } from "~/core/models/track";
 import type {
 	ListingOptions,
 	ListingPage,
-	SourceClient,
 	StreamOptions,
 	StreamRequest,
 } from "../../source-client";
+import { MediaServerClient } from "../media-server-client";
 import {
 	COVER_SIZE_PIXELS,
 	convertNotFoundToEmptyList,
@@ -20,10 +20,10 @@ import { listSubsonicTracks } from "./subsonic-listing";
 import { fetchSubsonicLyrics } from "./subsonic-lyrics";
 
 /** Serves Navidrome too. It adapts to what the server reports, not to the chosen provider. */
-export class SubsonicClient implements SourceClient {
-	readonly canTranscode = true;
-
-	constructor(private readonly context: ServerClientContext) {}
+export class SubsonicClient extends MediaServerClient {
+	constructor(private readonly context: ServerClientContext) {
+		super();
+	}
 
 	async listDirectories(parent: SourceDirectory | null): Promise<SourceDirectory[]> {
 		const api = await this.createApi();
@@ -34,7 +34,7 @@ export class SubsonicClient implements SourceClient {
 		return library.hasRealDirectories ? (await readDirectory(api, parent)).directories : [];
 	}
 
-	async *listTracks(
+	protected async *fetchTrackPages(
 		directory: SourceDirectory,
 		options: ListingOptions,
 	): AsyncGenerator<ListingPage> {
