@@ -1,6 +1,8 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { Database } from "node-sqlite3-wasm";
 import type { SqlDatabase, SqlRunResult, SqlValue } from "~/core/platform/sql-database";
 
+/** Each call yields to the event loop, as it does on a phone, where SQLite has its own thread. */
 export class NodeSqlDatabase implements SqlDatabase {
 	private readonly connection: Database;
 
@@ -13,15 +15,18 @@ export class NodeSqlDatabase implements SqlDatabase {
 	}
 
 	async executeScript(sql: string): Promise<void> {
+		await yieldToEventLoop();
 		this.connection.exec(sql);
 	}
 
 	async run(sql: string, parameters: SqlValue[]): Promise<SqlRunResult> {
+		await yieldToEventLoop();
 		const result = this.connection.run(sql, parameters);
 		return { changeCount: result.changes, lastInsertId: Number(result.lastInsertRowid) };
 	}
 
 	async queryAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+		await yieldToEventLoop();
 		return this.connection.all(sql, parameters) as Row[];
 	}
 

@@ -1,11 +1,10 @@
 import type { IncomingHttpHeaders } from "node:http";
-import cors from "cors";
 import express, { type Express, type RequestHandler, type Router } from "express";
 import type { CloudProvider, ServerProvider } from "~/core/models/source";
 import { FAKE_CLOUD_DRIVES } from "./cloud/fake-cloud-drives";
 import type { FakeLibrary } from "./fake-library";
 import { type FakeProvider, TEST_LOGIN } from "./fake-provider";
-import { listenOnLoopback, type RunningServer } from "./listen";
+import { allowLoopbackOrigins, listenOnLoopback, type RunningServer } from "./listen";
 import { FAKE_MEDIA_SERVERS } from "./media/fake-media-servers";
 
 export type RemoteProvider = CloudProvider | ServerProvider;
@@ -35,7 +34,7 @@ export class FakeProvidersServer {
 		private readonly app: Express,
 		private readonly server: RunningServer,
 	) {
-		app.use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/, exposedHeaders: "*" }));
+		app.use(allowLoopbackOrigins);
 		app.use(this.applyFaults);
 		for (const [provider, createFake] of Object.entries(FAKE_FACTORIES)) {
 			const library: FakeLibrary = { files: [] };

@@ -1,6 +1,14 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
 import type { AddressInfo } from "node:net";
+import cors from "cors";
+
+/** Lets the preview, and no other site, read the responses. */
+export const allowLoopbackOrigins = cors({
+	origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+	exposedHeaders: "*",
+	maxAge: 3600,
+});
 
 export interface RunningServer {
 	url: string;

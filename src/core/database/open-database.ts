@@ -2,9 +2,10 @@ import type { SqlDatabase } from "../platform/sql-database";
 import { Database } from "./database";
 import { LIBRARY_MIGRATION } from "./migrations/001-library";
 import { LISTENING_MIGRATION } from "./migrations/002-listening";
+import { DOWNLOADS_MIGRATION } from "./migrations/003-downloads";
 
 /** Append only: `PRAGMA user_version` is the number of applied migrations. */
-const MIGRATIONS = [LIBRARY_MIGRATION, LISTENING_MIGRATION];
+const MIGRATIONS = [LIBRARY_MIGRATION, LISTENING_MIGRATION, DOWNLOADS_MIGRATION];
 
 export async function openDatabase(connection: SqlDatabase): Promise<Database> {
 	await connection.executeScript("PRAGMA foreign_keys = ON");

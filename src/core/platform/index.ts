@@ -8,6 +8,7 @@ import type {
 	Permissions,
 	RandomSource,
 } from "./device";
+import type { Downloader } from "./downloader";
 import type { FileSystem } from "./file-system";
 import type { ImageTools } from "./image-tools";
 import type { MusicStorage } from "./music-storage";
@@ -23,6 +24,7 @@ export interface Platform {
 	fileSystem: FileSystem;
 	musicStorage: MusicStorage;
 	imageTools: ImageTools;
+	downloader: Downloader;
 	httpClient: AxiosInstance;
 	clock: Clock;
 	randomSource: RandomSource;

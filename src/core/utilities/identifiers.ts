@@ -7,6 +7,6 @@ export function createUuid(): string {
 }
 
 /** Returns 32 hexadecimal characters that are safe in file names and keychain keys. */
-export function hashText(text: string): string {
+export function hashText(text: string | Uint8Array): string {
 	return bytesToHex(sha256(text).subarray(0, 16));
 }

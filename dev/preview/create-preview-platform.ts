@@ -1,0 +1,47 @@
+import axios from "axios";
+import type { Platform } from "~/core/platform";
+import { createKeyValueStore } from "~/native/key-value-store";
+import { openSqlDatabase } from "~/native/sql-database";
+import { createDevConfiguration } from "../fakes/create-dev-configuration";
+import { FakeDownloader } from "../fakes/fake-downloader";
+import { rejectRequestsWhenOffline } from "../fakes/reject-requests-when-offline";
+import { backendUrl, callBackend } from "./backend-client";
+import { popupOAuthBrowser, previewDevice } from "./preview-device";
+import { type BackendDescription, OAUTH_REDIRECT_ROUTE } from "./preview-protocol";
+import {
+	previewFileSystem,
+	previewImageTools,
+	previewMusicStorage,
+	previewSecureStore,
+} from "./preview-storage";
+import { sendBrowserRequest } from "./send-browser-request";
+
+/** expo-sqlite and MMKV run in a browser, so the preview uses their real adapters. */
+export async function createPreviewPlatform(): Promise<Platform> {
+	const description = await callBackend<BackendDescription>("backend", "describe");
+	const httpClient = axios.create();
+	rejectRequestsWhenOffline(httpClient, previewDevice.networkMonitor);
+	return {
+		...previewDevice,
+		configuration: createDevConfiguration({
+			...description,
+			redirectUri: backendUrl + OAUTH_REDIRECT_ROUTE,
+		}),
+		sqlDatabase: await openSqlDatabase(),
+		keyValueStore: createKeyValueStore(),
+		secureStore: previewSecureStore,
+		fileSystem: previewFileSystem,
+		musicStorage: previewMusicStorage,
+		imageTools: previewImageTools,
+		downloader: new FakeDownloader({
+			fileSystem: previewFileSystem,
+			networkMonitor: previewDevice.networkMonitor,
+			sendRequest: sendBrowserRequest,
+		}),
+		httpClient,
+		randomSource: {
+			getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+		},
+		oauthBrowser: popupOAuthBrowser,
+	};
+}

@@ -1,0 +1,40 @@
+import type { Services } from "~/core/create-services";
+import type { CloudProvider, ServerProvider } from "~/core/models/source";
+import { addFakeSource } from "../fakes/add-fake-source";
+import { callBackend } from "./backend-client";
+import { previewDevice } from "./preview-device";
+import type { BackendDescription } from "./preview-protocol";
+
+/** Lets the browser console and end-to-end tests arrange a state without the screens. */
+export interface PreviewControls {
+	services: Services;
+	device: typeof previewDevice;
+	/** Signs in, includes every directory and scans. Returns the source id. */
+	addSource(provider: CloudProvider | ServerProvider): Promise<string>;
+}
+
+declare global {
+	interface Window {
+		tunebrook: PreviewControls;
+	}
+}
+
+/** Presses "Allow" on a fake consent page without opening it. */
+async function approveConsent(authorizationUrl: string): Promise<string> {
+	return callBackend("oauthBrowser", "authorize", authorizationUrl, "");
+}
+
+export function exposePreviewControls(services: Services): void {
+	const platform = { ...services.platform, oauthBrowser: { authorize: approveConsent } };
+	window.tunebrook = {
+		services,
+		device: previewDevice,
+		async addSource(provider) {
+			const { fakeProvidersUrl, login } = await callBackend<BackendDescription>(
+				"backend",
+				"describe",
+			);
+			return addFakeSource({ ...services, platform }, provider, { url: fakeProvidersUrl, login });
+		},
+	};
+}

@@ -1,0 +1,25 @@
+import { ApiClient } from "./api/api-client";
+import { createLibraryServices, type LibraryServices } from "./create-library-services";
+import {
+	createDownloadServices,
+	type DownloadServices,
+} from "./downloads/create-download-services";
+import type { Platform } from "./platform";
+import { startSourceRefresh } from "./sources/source-refresh";
+import { runInBackground } from "./utilities/async";
+
+export interface Services extends LibraryServices, DownloadServices {
+	api: ApiClient;
+}
+
+/** Resolves without any network request, so the app opens even when no source answers. */
+export async function createServices(platform: Platform): Promise<Services> {
+	const base = await createLibraryServices(platform);
+	const api = new ApiClient(base);
+	const downloadServices = createDownloadServices(base);
+	base.events.on("tracksRemoved", () =>
+		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
+	);
+	startSourceRefresh(base);
+	return { ...base, ...downloadServices, api };
+}
