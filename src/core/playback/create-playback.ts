@@ -1,0 +1,83 @@
+import { z } from "zod";
+import type { SqlExecutor } from "../database/database";
+import type { CoreEvents } from "../events";
+import type { Platform } from "../platform";
+import type { SampleFeedDependencies } from "../samples/sample-feed";
+import { SamplesService } from "../samples/samples-service";
+import { ObservableValue } from "../utilities/observable-value";
+import { createStoredValue } from "../utilities/stored-value";
+import { ActiveMode } from "./active-mode";
+import { AudioOutput } from "./audio-output";
+import { CurrentTrack } from "./current-track";
+import { MediaSessionBridge, type MediaSessionBridgeDependencies } from "./media-session-bridge";
+import { PlayableTrackFinder, type PlayableTrackFinderDependencies } from "./playable-track-finder";
+import { PlaybackController } from "./playback-controller";
+import type { PlaybackNotice } from "./playback-mode";
+import { ProgressRecorder, type ProgressRecorderDependencies } from "./progress-recorder";
+import { REPEAT_MODES } from "./queue";
+import { QueueMode } from "./queue-mode";
+import { QueueStore } from "./queue-store";
+import { SleepTimer } from "./sleep-timer";
+import { TrackPreloader } from "./track-preloader";
+import { TrackResolver, type TrackResolverDependencies } from "./track-resolver";
+import {
+	UpcomingTracksLoader,
+	type UpcomingTracksLoaderDependencies,
+} from "./upcoming-tracks-loader";
+
+export type PlaybackDependencies = TrackResolverDependencies &
+	PlayableTrackFinderDependencies &
+	SampleFeedDependencies &
+	Pick<UpcomingTracksLoaderDependencies, "streamCache"> &
+	Pick<ProgressRecorderDependencies, "history"> &
+	Pick<MediaSessionBridgeDependencies, "covers"> & {
+		platform: Platform;
+		database: SqlExecutor;
+		events: CoreEvents;
+	};
+
+export interface PlaybackServices {
+	playback: PlaybackController;
+	samples: SamplesService;
+}
+
+/** Resolves when the saved queue's current track is restored, paused and without a request. */
+export async function createPlayback(services: PlaybackDependencies): Promise<PlaybackServices> {
+	const { audioEngine, mediaSession, clock, keyValueStore } = services.platform;
+	const output = new AudioOutput(audioEngine);
+	const queueStore = new QueueStore({ keyValueStore, database: services.database });
+	const repeatMode = createStoredValue(keyValueStore, "repeatMode", z.enum(REPEAT_MODES), "off");
+	const notice = new ObservableValue<PlaybackNotice | null>(null);
+	const resolver = new TrackResolver(services);
+	const shared = { ...services, clock, output, queueStore, repeatMode, notice, resolver };
+
+	const currentTrack = new CurrentTrack(shared);
+	const finder = new PlayableTrackFinder(shared);
+	const preloader = new TrackPreloader(shared);
+	const queueMode: QueueMode = new QueueMode({
+		...shared,
+		currentTrack,
+		finder,
+		preloader,
+		progress: new ProgressRecorder(shared),
+		upcomingTracks: new UpcomingTracksLoader({ ...shared, queue: queueStore, finder, preloader }),
+		shouldPauseAfterTrack: () => sleepTimer.cancelEndOfTrack(),
+	});
+	const activeMode = new ActiveMode(queueMode);
+	const sleepTimer = new SleepTimer({
+		...shared,
+		keyValueStore,
+		status: activeMode.status,
+		pause: () => activeMode.mode.get().pause(),
+	});
+	const playback = new PlaybackController({ ...shared, activeMode, queueMode, sleepTimer });
+	new MediaSessionBridge({ ...shared, mediaSession, playback }).start();
+	const samples = new SamplesService({
+		...shared,
+		playback,
+		preloader: new TrackPreloader(shared),
+	});
+
+	await currentTrack.refresh();
+	return { playback, samples };
+}
