@@ -6,21 +6,8 @@ export interface StationRecord extends StationDto {
 	popularity: number;
 }
 
-export const SEARCH_RESULT_LIMIT = 50;
-
 export const STATION_COLUMNS = `id, name, stream_url AS "streamUrl", logo_url AS "logoUrl",
 	country, category`;
-
-/** From best to worst, for the normalized query in $1: the whole name, its start, a word's start. */
-const MATCH_TIERS = [
-	"search_name = $1",
-	"search_name LIKE $1 || '%'",
-	"search_name LIKE '% ' || $1 || '%'",
-];
-
-export const SEARCH_ORDER = `CASE
-	${MATCH_TIERS.map((condition, rank) => `WHEN ${condition} THEN ${rank}`).join(" ")}
-	ELSE ${MATCH_TIERS.length} END, popularity DESC, id`;
 
 @Injectable()
 export class StationRepository {
@@ -34,21 +21,16 @@ export class StationRepository {
 		return normalizedName;
 	}
 
-	/**
-	 * Every result is among the most popular matches of its own tier, so only those are ranked.
-	 * Sorting all matches instead would read much of the table for a word such as "radio".
-	 */
-	search(normalizedQuery: string): Promise<StationDto[]> {
-		const patterns = [...new Set(normalizedQuery.split(" "))].map((word) => `%${word}%`);
-		const allWords = patterns.map((_, index) => `search_name LIKE $${index + 2}`).join(" AND ");
-		const candidates = [...MATCH_TIERS, allWords].map(
-			(condition) => `(SELECT id FROM stations WHERE ${condition}
-				ORDER BY popularity DESC, id LIMIT ${SEARCH_RESULT_LIMIT})`,
-		);
+	/** Returns the most popular stations whose normalized name matches every LIKE pattern. */
+	findMostPopular(patterns: string[], limit: number): Promise<StationDto[]> {
+		// LIKE ALL would be shorter, but cannot use the trigram index.
+		const condition = patterns.map((_, index) => `search_name LIKE $${index + 2}`).join(" AND ");
+		// The subquery needs only columns that the popularity index covers.
 		return this.database.query<StationDto>(
-			`SELECT ${STATION_COLUMNS} FROM stations WHERE id IN (${candidates.join(" UNION ALL ")})
-			ORDER BY ${SEARCH_ORDER} LIMIT ${SEARCH_RESULT_LIMIT}`,
-			[normalizedQuery, ...patterns],
+			`SELECT ${STATION_COLUMNS} FROM stations
+			WHERE id IN (SELECT id FROM stations WHERE ${condition} ORDER BY popularity DESC, id LIMIT $1)
+			ORDER BY popularity DESC, id`,
+			[limit, ...patterns],
 		);
 	}
 
