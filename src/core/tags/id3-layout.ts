@@ -3,15 +3,14 @@ import type { RandomAccessFile } from "../utilities/random-access-file";
 import { readAscii, readInteger } from "./bytes";
 
 export const ID3_HEADER_LENGTH = 10;
+export const ID3_UNSYNCHRONISATION_FLAG = 0x80;
 
 const MAX_FRAME_COUNT = 1000;
-/** Unsynchronisation and an extended header both move the frames from their stated offsets. */
-const INDIRECT_LAYOUT_FLAGS = 0xc0;
+const EXTENDED_HEADER_FLAG = 0x40;
 
 export interface Id3Header {
 	majorVersion: number;
-	/** Whether listId3Frames can walk the tag. */
-	hasDirectLayout: boolean;
+	flags: number;
 	/** The offset of the first byte after the tag. */
 	endOffset: number;
 }
@@ -31,7 +30,7 @@ export async function readId3Header(file: RandomAccessFile): Promise<Id3Header |
 	}
 	return {
 		majorVersion: readInteger(bytes, 3, 1),
-		hasDirectLayout: (readInteger(bytes, 5, 1) & INDIRECT_LAYOUT_FLAGS) === 0,
+		flags: readInteger(bytes, 5, 1),
 		endOffset: ID3_HEADER_LENGTH + readInteger(bytes, 6, 4, 7),
 	};
 }
@@ -43,9 +42,13 @@ export async function listId3Frames(
 ): Promise<Id3Frame[]> {
 	const fieldLength = header.majorVersion === 2 ? 3 : 4;
 	const headerLength = header.majorVersion === 2 ? 6 : 10;
+	// Either flag moves the frames from the offsets that their sizes give.
+	if (header.flags & (ID3_UNSYNCHRONISATION_FLAG | EXTENDED_HEADER_FLAG)) {
+		return [];
+	}
 	const frames: Id3Frame[] = [];
 	let offset = ID3_HEADER_LENGTH;
-	while (header.hasDirectLayout && frames.length < MAX_FRAME_COUNT) {
+	while (frames.length < MAX_FRAME_COUNT) {
 		const bytes = await file.read({ offset, length: headerLength });
 		const id = readAscii(bytes, 0, fieldLength);
 		const length = readInteger(bytes, fieldLength, fieldLength, header.majorVersion === 4 ? 7 : 8);

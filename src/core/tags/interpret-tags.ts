@@ -9,8 +9,7 @@ import { z } from "zod";
 import { parseLyrics } from "../lyrics/parse-lyrics";
 import type { LyricLine } from "../models/lyrics";
 import type { EditableTags, SourceTags } from "../models/track";
-
-export const MAX_COVER_BYTES = 16 * 1024 * 1024;
+import { MAX_COVER_BYTES } from "../sources/file-tree/interpret-directory";
 
 const MAX_TEXT_LENGTH = 1000;
 const VALUE_SEPARATOR = ";";

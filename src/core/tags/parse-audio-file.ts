@@ -11,7 +11,7 @@ import { ReadAheadFile } from "./read-ahead-file";
 export const BASE_PARSE_OPTIONS: IOptions = { id3v23Separator: "" };
 
 /** Leaves room for a cover of the largest accepted size in Ogg's base64. */
-const MAX_FETCHED_BYTES = 24 * 1024 * 1024;
+const MAX_FETCHED_BYTES = 32 * 1024 * 1024;
 /** Up to this size, counting every frame costs no more than sampling. */
 const MAX_COUNTED_BYTES = 192 * 1024;
 /** Covers a picture's own header and the bytes that its fingerprint hashes. */
