@@ -5,7 +5,7 @@ import { createApp } from "../src/create-app.js";
 import { EntitlementService } from "../src/entitlement/entitlement.service.js";
 import { createDevModule } from "./dev.module.js";
 import { importCuratedStations } from "./import-curated-stations.js";
-import { importDemoCatalog, importDemoCatalog } from "./import-demo-catalog.js";
+import { importDemoCatalog } from "./import-demo-catalog.js";
 import { LOCAL_DATABASE_URL, prepareDatabase } from "./local-database.js";
 import { LocalSmtpServer } from "./local-smtp-server.js";
 import { RELAXED_RATE_LIMITS } from "./relaxed-rate-limits.js";
@@ -32,7 +32,6 @@ await runMain(async () => {
 	app.enableShutdownHooks();
 
 	await importCuratedStations(app);
-	await importDemoCatalog(app);
 	await importDemoCatalog(app);
 	await app
 		.get(EntitlementService)
