@@ -1,11 +1,14 @@
 import axios from "axios";
 import type { Platform } from "~/core/platform";
+import type { AudioDecoder } from "~/core/platform/audio-decoder";
 import { createKeyValueStore } from "~/native/key-value-store";
 import { openSqlDatabase } from "~/native/sql-database";
 import { createDevConfiguration } from "../fakes/create-dev-configuration";
 import { FakeDownloader } from "../fakes/fake-downloader";
+import { FakeMediaSession } from "../fakes/fake-media-session";
 import { rejectRequestsWhenOffline } from "../fakes/reject-requests-when-offline";
-import { backendUrl, callBackend } from "./backend-client";
+import { backendUrl, callBackend, createRemoteAdapter } from "./backend-client";
+import { HtmlAudioEngine } from "./html-audio-engine";
 import { popupOAuthBrowser, previewDevice } from "./preview-device";
 import { type BackendDescription, OAUTH_REDIRECT_ROUTE } from "./preview-protocol";
 import {
@@ -33,6 +36,12 @@ export async function createPreviewPlatform(): Promise<Platform> {
 		fileSystem: previewFileSystem,
 		musicStorage: previewMusicStorage,
 		imageTools: previewImageTools,
+		audioEngine: new HtmlAudioEngine({
+			networkType: previewDevice.networkMonitor.networkType,
+			isLocalUrl: (url) => url.startsWith(backendUrl),
+		}),
+		audioDecoder: createRemoteAdapter<AudioDecoder>("audioDecoder", {}),
+		mediaSession: new FakeMediaSession(),
 		downloader: new FakeDownloader({
 			fileSystem: previewFileSystem,
 			networkMonitor: previewDevice.networkMonitor,

@@ -5,6 +5,7 @@ import { join, resolve } from "node:path";
 import { CLOUD_PROVIDERS, SERVER_PROVIDERS } from "~/core/models/source";
 import { loadFakeFiles } from "../demo/load-fake-files";
 import { FakeOAuthBrowser } from "../fakes/fake-oauth-browser";
+import { NodeAudioDecoder } from "../node/node-audio-decoder";
 import { NodeFileSystem } from "../node/node-file-system";
 import { NodeImageTools } from "../node/node-image-tools";
 import { NodeMusicStorage } from "../node/node-music-storage";
@@ -81,10 +82,15 @@ export async function startPreviewBackend(
 		updateFaults: (changes: Partial<ProviderFaults>): ProviderFaults =>
 			Object.assign(server.faults, changes),
 	};
-	const oauthBrowser = new FakeOAuthBrowser();
-	const imageTools = new NodeImageTools(fileSystem);
 	const deviceServer = await listenOnLoopback(
-		createDeviceServer({ backend, fileSystem, musicStorage, imageTools, oauthBrowser }),
+		createDeviceServer({
+			backend,
+			fileSystem,
+			musicStorage,
+			imageTools: new NodeImageTools(fileSystem),
+			oauthBrowser: new FakeOAuthBrowser(),
+			audioDecoder: new NodeAudioDecoder(),
+		}),
 		options.port,
 	);
 	return {

@@ -9,9 +9,12 @@ import { createDevConfiguration } from "../fakes/create-dev-configuration";
 import { FakeClock } from "../fakes/fake-clock";
 import { FakeAppLifecycle, FakeNetworkMonitor, FakePermissions } from "../fakes/fake-device";
 import { FakeDownloader } from "../fakes/fake-downloader";
+import { FakeMediaSession } from "../fakes/fake-media-session";
 import { FakeOAuthBrowser } from "../fakes/fake-oauth-browser";
 import { MemoryKeyValueStore, MemorySecureStore } from "../fakes/memory-stores";
 import { createNodeHttpClient } from "../node/create-node-http-client";
+import { FakeAudioEngine } from "../node/fake-audio-engine";
+import { NodeAudioDecoder } from "../node/node-audio-decoder";
 import { NodeFileSystem } from "../node/node-file-system";
 import { NodeImageTools } from "../node/node-image-tools";
 import { NodeMusicStorage } from "../node/node-music-storage";
@@ -36,6 +39,8 @@ export class TestDevice {
 	readonly databasePath: string;
 	musicStorage: NodeMusicStorage;
 	clock = new FakeClock();
+	audioEngine = this.createAudioEngine();
+	mediaSession = new FakeMediaSession();
 	process = new AppProcess();
 	private sqlDatabase: NodeSqlDatabase | null = null;
 	private launchedServices: Services | null = null;
@@ -91,6 +96,9 @@ export class TestDevice {
 			fileSystem: this.fileSystem,
 			musicStorage: this.musicStorage,
 			imageTools: this.imageTools,
+			audioEngine: this.audioEngine,
+			audioDecoder: new NodeAudioDecoder(),
+			mediaSession: this.mediaSession,
 			downloader: this.downloader,
 			httpClient: this.httpClient,
 			clock: this.clock,
@@ -119,6 +127,9 @@ export class TestDevice {
 		const elapsedMs = this.clock.now() - Date.now();
 		this.clock = new FakeClock();
 		this.clock.advance(elapsedMs);
+		this.audioEngine.releaseAllPlayers();
+		this.audioEngine = this.createAudioEngine();
+		this.mediaSession = new FakeMediaSession();
 		this.sqlDatabase?.close();
 		this.sqlDatabase = null;
 		this.launchedServices = null;
@@ -148,5 +159,9 @@ export class TestDevice {
 		await this.downloader.stopAllTasks();
 		await this.server.close();
 		await rm(this.directory, { recursive: true, force: true, maxRetries: 5 });
+	}
+
+	private createAudioEngine(): FakeAudioEngine {
+		return new FakeAudioEngine({ clock: this.clock, networkMonitor: this.networkMonitor });
 	}
 }

@@ -15,6 +15,7 @@ import { createPickedDirectories, LocalLibrary } from "./sources/local/local-lib
 import { Scanner } from "./sources/scanner/scanner";
 import { SourceService } from "./sources/source-service";
 import { StreamService } from "./sources/stream-service";
+import { TagFileWriter } from "./tags/tag-file-writer";
 import { ObservableValue, type ReadonlyValue } from "./utilities/observable-value";
 
 /** The stored library and its sources, on which every feature builds. */
@@ -34,6 +35,7 @@ export interface LibraryServices {
 	localLibrary: LocalLibrary;
 	covers: CoverService;
 	lyrics: LyricsService;
+	tagFileWriter: TagFileWriter;
 }
 
 async function observeNetworkType(monitor: NetworkMonitor): Promise<ReadonlyValue<NetworkType>> {
@@ -56,7 +58,12 @@ export async function createLibraryServices(platform: Platform): Promise<Library
 	const streams = new StreamService({ platform, sources });
 	const scanner = new Scanner({ ...base, library, sources, streams });
 	const localLibrary = new LocalLibrary({ platform, sources, scanner, pickedDirectories });
-	await Promise.all([sources.load(), localLibrary.refreshPermission()]);
+	const tagFileWriter = new TagFileWriter({ platform, library });
+	await Promise.all([
+		sources.load(),
+		localLibrary.refreshPermission(),
+		tagFileWriter.recoverInterruptedWrites(),
+	]);
 	return {
 		...base,
 		library,
@@ -64,6 +71,7 @@ export async function createLibraryServices(platform: Platform): Promise<Library
 		streams,
 		scanner,
 		localLibrary,
+		tagFileWriter,
 		search: new SearchService(base),
 		playlists: new PlaylistService(base),
 		history: new HistoryService({ ...base, library }),

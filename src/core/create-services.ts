@@ -5,10 +5,11 @@ import {
 	type DownloadServices,
 } from "./downloads/create-download-services";
 import type { Platform } from "./platform";
+import { createPlayback, type PlaybackServices } from "./playback/create-playback";
 import { startSourceRefresh } from "./sources/source-refresh";
 import { runInBackground } from "./utilities/async";
 
-export interface Services extends LibraryServices, DownloadServices {
+export interface Services extends LibraryServices, DownloadServices, PlaybackServices {
 	api: ApiClient;
 }
 
@@ -17,9 +18,10 @@ export async function createServices(platform: Platform): Promise<Services> {
 	const base = await createLibraryServices(platform);
 	const api = new ApiClient(base);
 	const downloadServices = createDownloadServices(base);
+	const playbackServices = await createPlayback({ ...base, ...downloadServices });
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
 	startSourceRefresh(base);
-	return { ...base, ...downloadServices, api };
+	return { ...base, ...downloadServices, ...playbackServices, api };
 }

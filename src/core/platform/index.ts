@@ -1,4 +1,6 @@
 import type { AxiosInstance } from "axios";
+import type { AudioDecoder } from "./audio-decoder";
+import type { AudioEngine } from "./audio-engine";
 import type { Configuration } from "./configuration";
 import type {
 	AppLifecycle,
@@ -11,6 +13,7 @@ import type {
 import type { Downloader } from "./downloader";
 import type { FileSystem } from "./file-system";
 import type { ImageTools } from "./image-tools";
+import type { MediaSession } from "./media-session";
 import type { MusicStorage } from "./music-storage";
 import type { SqlDatabase } from "./sql-database";
 import type { KeyValueStore, SecureStore } from "./stores";
@@ -24,6 +27,9 @@ export interface Platform {
 	fileSystem: FileSystem;
 	musicStorage: MusicStorage;
 	imageTools: ImageTools;
+	audioEngine: AudioEngine;
+	audioDecoder: AudioDecoder;
+	mediaSession: MediaSession;
 	downloader: Downloader;
 	httpClient: AxiosInstance;
 	clock: Clock;

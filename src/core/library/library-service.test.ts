@@ -1,0 +1,66 @@
+import { createFakeFile } from "@dev/testing/audio-fixtures";
+import { connectFakeSource, findSong, scanPhoneFiles } from "@dev/testing/connect-fake-source";
+import { useTestDevice } from "@dev/testing/use-test-device";
+
+const getDevice = useTestDevice();
+
+beforeEach(async () => {
+	await getDevice().launch();
+	await scanPhoneFiles(getDevice(), [
+		await createFakeFile("Music/1.mp3", { title: "Zebra", artist: "Ada", year: 2001 }),
+		await createFakeFile("Music/2.mp3", { title: "Éclair", artist: "cy", year: 1999 }),
+		await createFakeFile("Music/3.mp3", { title: "apple", artist: "Ben", year: 2010 }),
+	]);
+});
+
+async function listTitles(overrides, page?) {
+	const sort = { field: "title", isDescending: false };
+	const list = { kind: "songs", sort, isOfflineOnly: false, ...overrides };
+	const tracks = await getDevice().services.library.listTracks(list, page);
+	return tracks.map((track) => track.title);
+}
+
+test.each([
+	["title", false, ["apple", "Éclair", "Zebra"]],
+	["title", true, ["Zebra", "Éclair", "apple"]],
+	["artist", false, ["Zebra", "apple", "Éclair"]],
+	["year", true, ["apple", "Zebra", "Éclair"]],
+	["dateAdded", true, ["apple", "Éclair", "Zebra"]],
+])("songs sort by %s with isDescending=%s", async (field, isDescending, expectedTitles) => {
+	expect(await listTitles({ sort: { field, isDescending } })).toEqual(expectedTitles);
+});
+
+test("a page holds the rows at its offset", async () => {
+	expect(await listTitles({}, { offset: 1, limit: 1 })).toEqual(["Éclair"]);
+});
+
+test("the favorites list holds only favorites", async () => {
+	const { services } = getDevice();
+	await services.library.setFavorite((await findSong(services, "Zebra")).id, true);
+	expect(await listTitles({ kind: "favorites" })).toEqual(["Zebra"]);
+});
+
+test("the offline filter leaves out remote tracks", async () => {
+	await connectFakeSource(getDevice(), "navidrome", [await createFakeFile("Music/Remote.mp3")]);
+	expect(await listTitles({ isOfflineOnly: true })).toEqual(["apple", "Éclair", "Zebra"]);
+});
+
+test.each([
+	{ title: " " },
+	{ year: 3000 },
+	{ year: 999 },
+	{ trackNumber: 0 },
+	{ trackNumber: 1000 },
+])("saveTags rejects %j and changes nothing", async (invalidTags) => {
+	const { services } = getDevice();
+	const track = await findSong(services, "Zebra");
+	await expect(services.library.saveTags(track.id, { ...track, ...invalidTags })).rejects.toThrow();
+	expect(await services.library.getTrack(track.id)).toEqual(track);
+});
+
+test("saved tags are searchable at once", async () => {
+	const { services } = getDevice();
+	const track = await findSong(services, "Zebra");
+	await services.library.saveTags(track.id, { ...track, title: "Quagga" });
+	expect((await services.search.search("quag")).tracks).toMatchObject([{ id: track.id }]);
+});
