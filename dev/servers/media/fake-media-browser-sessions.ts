@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import type { Request, RequestHandler } from "express";
 import type { FakeProviderOptions } from "../fake-provider";
 import { hashMd5 } from "./fake-catalog";
+import { FakeTokens } from "./fake-tokens";
 
 const CLIENT_FIELDS = ["Client", "Device", "DeviceId", "Version"];
 
@@ -15,12 +15,14 @@ export function getParameter(request: Request, name: string): string | undefined
 
 /** The tokens of a fake Jellyfin or Emby. Each accepts only its own way of sending one. */
 export class FakeSessions {
-	private readonly tokensByDeviceId = new Map<string, string>();
+	private readonly tokens: FakeTokens;
 
 	constructor(
 		private readonly provider: "jellyfin" | "emby",
 		private readonly login: FakeProviderOptions["login"],
-	) {}
+	) {
+		this.tokens = new FakeTokens(provider);
+	}
 
 	get userId(): string {
 		return hashMd5(`${this.provider} user ${this.login.username}`);
@@ -30,15 +32,15 @@ export class FakeSessions {
 		return username === this.login.username && password === this.login.password;
 	}
 
-	/** Issues a token, which replaces the earlier one of the request's device. */
-	createSession(request: Request): object {
-		const AccessToken = hashMd5(randomUUID());
-		this.tokensByDeviceId.set(this.parseAuthorization(request).DeviceId ?? "", AccessToken);
-		return { AccessToken, User: { Id: this.userId, Name: this.login.username } };
+	createSession(): object {
+		return {
+			AccessToken: this.tokens.issueToken(),
+			User: { Id: this.userId, Name: this.login.username },
+		};
 	}
 
 	revokeAll(): void {
-		this.tokensByDeviceId.clear();
+		this.tokens.revokeAll();
 	}
 
 	readonly requireClient: RequestHandler = (request, response, next) => {
@@ -55,7 +57,7 @@ export class FakeSessions {
 			this.provider === "jellyfin"
 				? (this.parseAuthorization(request).Token ?? getParameter(request, "ApiKey"))
 				: (request.get("X-Emby-Token") ?? getParameter(request, "api_key"));
-		if (token !== undefined && [...this.tokensByDeviceId.values()].includes(token)) {
+		if (this.tokens.isTokenValid(token)) {
 			next();
 		} else {
 			response.sendStatus(401);

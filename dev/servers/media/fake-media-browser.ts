@@ -111,7 +111,7 @@ function createFakeServer(
 	);
 	router.post("/Users/AuthenticateByName", sessions.requireClient, (request, response) =>
 		sessions.isLoginValid(request.body?.Username, request.body?.Pw)
-			? response.json(sessions.createSession(request))
+			? response.json(sessions.createSession())
 			: response.status(401).type("text").send("Error processing request."),
 	);
 	router.use(createLibraryRouter(provider, catalog, sessions));

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import express, { type Request, type Response, Router } from "express";
 import type { FakeProviderOptions } from "../fake-provider";
 import { hashMd5 } from "./fake-catalog";
+import { FakeTokens } from "./fake-tokens";
 import { getQueryText } from "./media-responses";
 
 export const MACHINE_IDENTIFIER = hashMd5("plex");
@@ -31,8 +31,8 @@ export class FakePlexTv {
 	/** Whether the account may use the fake server. */
 	isServerShared = true;
 	readonly router = Router();
-	readonly serverTokens = new Set<string | undefined>();
-	private readonly accountTokens = new Set<string | undefined>();
+	readonly serverTokens = new FakeTokens("plex-server");
+	private readonly accountTokens = new FakeTokens("plex-account");
 
 	constructor(private readonly login: FakeProviderOptions["login"]) {
 		this.router.use((request, response, next) =>
@@ -49,8 +49,8 @@ export class FakePlexTv {
 	}
 
 	revokeTokens(): void {
-		this.accountTokens.clear();
-		this.serverTokens.clear();
+		this.accountTokens.revokeAll();
+		this.serverTokens.revokeAll();
 	}
 
 	private handleSignIn(request: Request, response: Response): void {
@@ -60,20 +60,18 @@ export class FakePlexTv {
 		} else if (this.twoFactorCode !== null && verificationCode !== this.twoFactorCode) {
 			sendError(request, response.status(401), 1029, "Please enter the verification code");
 		} else {
-			const authToken = randomUUID();
-			this.accountTokens.add(authToken);
+			const authToken = this.accountTokens.issueToken();
 			const id = Number.parseInt(hashMd5(username).slice(0, 6), 16);
 			sendPlexBody(request, response.status(201), { id, username, authToken });
 		}
 	}
 
 	private sendResources(request: Request, response: Response): void {
-		if (!this.accountTokens.has(getPlexValue(request, "X-Plex-Token"))) {
+		if (!this.accountTokens.isTokenValid(getPlexValue(request, "X-Plex-Token"))) {
 			sendError(request, response.status(401), 1001, "User could not be authenticated");
 			return;
 		}
-		const accessToken = randomUUID();
-		this.serverTokens.add(accessToken);
+		const accessToken = this.serverTokens.issueToken();
 		const player = { name: "TV", provides: "player", clientIdentifier: "tv", accessToken: null };
 		const server = {
 			name: "Attic",

@@ -122,7 +122,7 @@ export function createFakePlex({ library, login }: FakeProviderOptions): FakePle
 		sendContainer(request, response, { claimed: true, machineIdentifier: MACHINE_IDENTIFIER }),
 	);
 	router.use((request, response, next) =>
-		plexTv.serverTokens.has(getPlexValue(request, "X-Plex-Token"))
+		plexTv.serverTokens.isTokenValid(getPlexValue(request, "X-Plex-Token"))
 			? next()
 			: response.status(401).send("<html><body><h1>401 Unauthorized</h1></body></html>"),
 	);

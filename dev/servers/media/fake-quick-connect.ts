@@ -45,7 +45,7 @@ export class FakeQuickConnect {
 		});
 		router.post("/Users/AuthenticateWithQuickConnect", (request, response) =>
 			this.findRequest("Secret", request.body?.Secret)?.Authenticated
-				? response.json(sessions.createSession(request))
+				? response.json(sessions.createSession())
 				: response.sendStatus(404),
 		);
 		router.get("/quick-connect", (_request, response) =>
