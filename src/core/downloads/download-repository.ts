@@ -122,13 +122,13 @@ export class DownloadRepository {
 		);
 	}
 
-	/** Failed, running and waiting downloads in queue order, then finished ones, newest first. */
+	/** Running, waiting and failed downloads in queue order, then finished ones, newest first. */
 	listRows(page: PageRange): Promise<DownloadRow[]> {
 		return this.dependencies.database.queryAll(
 			`SELECT id AS trackId, download_failure_cause AS failureCause, download_size_bytes AS sizeBytes
 			FROM tracks WHERE download_state != 'none'
 			ORDER BY
-				CASE download_state WHEN 'failed' THEN 0 WHEN 'downloading' THEN 1 WHEN 'queued' THEN 2 ELSE 3 END,
+				CASE download_state WHEN 'downloading' THEN 0 WHEN 'queued' THEN 1 WHEN 'failed' THEN 2 ELSE 3 END,
 				iif(download_state = 'done', -download_position, download_position)
 			LIMIT ? OFFSET ?`,
 			[page.limit, page.offset],

@@ -7,6 +7,7 @@ import { DownloadFiles } from "./download-files";
 import { DownloadQueue } from "./download-queue";
 import { DownloadRepository, type DownloadRow } from "./download-repository";
 import type { WaitReason } from "./network-policy";
+import { subscribeToSetting } from "./subscribe-to-setting";
 import type { FailureCause } from "./transfer-error";
 import type { TransferService } from "./transfer-service";
 
@@ -52,7 +53,7 @@ export class DownloadService {
 
 	/** Continues the work of the previous launch in the background. */
 	start(): void {
-		const { events, networkType } = this.dependencies;
+		const { events, networkType, settings } = this.dependencies;
 		const updateInBackground = (changeState?: () => Promise<unknown>): void =>
 			runInBackground("Updating downloads", this.queue.update(changeState));
 		updateInBackground(() => this.queue.recoverJobs());
@@ -62,6 +63,11 @@ export class DownloadService {
 			if (waitReason !== null) {
 				this.queue.abortAllJobs();
 			}
+			updateInBackground();
+		});
+		// The system enforces the rule that a task started under, so running tasks start again.
+		subscribeToSetting(settings, "downloadWifiOnly", () => {
+			this.queue.abortAllJobs();
 			updateInBackground();
 		});
 		// A request can fail before the loss of its network is reported.
@@ -125,7 +131,7 @@ export class DownloadService {
 		};
 	}
 
-	/** Lists failed, then pending, then finished downloads. */
+	/** Lists pending, then failed, then finished downloads. */
 	async listItems(page: PageRange): Promise<DownloadItem[]> {
 		const rows = await this.repository.listRows(page);
 		const tracks = await this.dependencies.library.getTracks(rows.map((row) => row.trackId));

@@ -5,6 +5,7 @@ import type { ReadonlyValue } from "../utilities/observable-value";
 import { CacheStore } from "./cache-store";
 import type { DownloadDependencies } from "./dependencies";
 import type { WaitReason } from "./network-policy";
+import { subscribeToSetting } from "./subscribe-to-setting";
 import type { TransferService } from "./transfer-service";
 
 const STREAM_VARIANT = "stream";
@@ -37,15 +38,9 @@ export class StreamCache {
 	start(): void {
 		const { events, settings, waitReason } = this.dependencies;
 		const trimInBackground = (): void => runInBackground("Trimming the cache", this.store.trim());
-		let limitBytes = this.store.getLimitBytes();
 		trimInBackground();
 		events.on("tracksRemoved", trimInBackground);
-		settings.subscribe(() => {
-			if (this.store.getLimitBytes() !== limitBytes) {
-				limitBytes = this.store.getLimitBytes();
-				trimInBackground();
-			}
-		});
+		subscribeToSetting(settings, "cacheLimitMegabytes", trimInBackground);
 		waitReason.subscribe(() => this.synchronizePrefetch());
 	}
 

@@ -1,0 +1,91 @@
+import { createFakeFile } from "@dev/testing/audio-fixtures";
+import { listSongs } from "@dev/testing/connect-fake-source";
+import {
+	downloadTracks,
+	holdTransfers,
+	launchWithRemoteSongs,
+	listAudioPaths,
+	readDownload,
+} from "@dev/testing/download-helpers";
+import { useTestDevice } from "@dev/testing/use-test-device";
+import { waitUntil } from "@dev/testing/wait-until";
+import { LOCAL_SOURCE_ID } from "../models/source";
+
+const getDevice = useTestDevice();
+
+test("a downloaded favorite in a playlist that returns with a new id keeps all three", async () => {
+	const device = getDevice();
+	const [a, b, c] = await launchWithRemoteSongs(device, ["A", "B", "C"]);
+	const { library, playlists, scanner } = device.services;
+	const playlistId = await playlists.createPlaylist("Mix", [c.id, b.id, a.id]);
+	await library.setFavorite(b.id, true);
+	await downloadTracks(device.services, [b.id]);
+	device.server.getLibrary("navidrome").files = [a.file, await createFakeFile(b.file.path), c.file];
+
+	await scanner.scan(b.track.sourceId);
+	const services = await device.relaunch();
+
+	const songs = await listSongs(services);
+	expect(songs.map((song) => song.title)).toEqual(["A", "B", "C"]);
+	expect(songs[1]).toMatchObject({ id: b.id, isFavorite: true, downloadState: "done" });
+	expect(songs[1]?.remoteId).not.toBe(b.track.remoteId);
+	expect(await readDownload(device, b.id)).toEqual(b.file.bytes);
+	expect(await services.playlists.listTrackIds(playlistId)).toEqual([c.id, b.id, a.id]);
+});
+
+test("a download stays listed when its file leaves the source, until it is deleted", async () => {
+	const device = getDevice();
+	const [a, b] = await launchWithRemoteSongs(device, ["A", "B"]);
+	await downloadTracks(device.services, [a.id]);
+	device.server.getLibrary("navidrome").files = [b.file];
+
+	await device.services.scanner.scan(a.track.sourceId);
+	expect(await listSongs(device.services)).toMatchObject([{ title: "A" }, { title: "B" }]);
+
+	await device.services.downloads.delete([a.id]);
+	expect(await listSongs(device.services)).toMatchObject([{ title: "B" }]);
+});
+
+test("removing a source deletes its downloads and cached copies, and stops its transfers", async () => {
+	const device = getDevice();
+	const [a, b, c] = await launchWithRemoteSongs(device, ["A", "B", "C"]);
+	const { downloads, streamCache, sources } = device.services;
+	await downloadTracks(device.services, [a.id]);
+	await streamCache.fetch(b.track);
+	const transfers = holdTransfers(device);
+	await downloads.enqueue([c.id]);
+	await transfers.waitForCount(1);
+
+	await sources.remove(a.track.sourceId, { shouldKeepDownloads: false });
+
+	await waitUntil(async () => (await listAudioPaths(device)).length === 0);
+	await waitUntil(() => device.downloader.taskCount === 0);
+	expect(await downloads.getSummary()).toMatchObject({ pendingCount: 0, doneCount: 0 });
+});
+
+test("downloads that are kept belong to the phone, and survive a relaunch", async () => {
+	const device = getDevice();
+	const [a] = await launchWithRemoteSongs(device, ["A", "B"]);
+	await downloadTracks(device.services, [a.id]);
+
+	await device.services.sources.remove(a.track.sourceId, { shouldKeepDownloads: true });
+	const services = await device.relaunch();
+	await services.downloads.reportMissingFile(a.id);
+
+	expect(await listSongs(services)).toMatchObject([
+		{ id: a.id, sourceId: LOCAL_SOURCE_ID, isAvailableOffline: true },
+	]);
+	expect(await readDownload(device, a.id)).toEqual(a.file.bytes);
+});
+
+test("deleting a kept download removes the song from the library", async () => {
+	const device = getDevice();
+	const [song] = await launchWithRemoteSongs(device, ["A"]);
+	await downloadTracks(device.services, [song.id]);
+	await device.services.sources.remove(song.track.sourceId, { shouldKeepDownloads: true });
+
+	await device.services.downloads.delete([song.id]);
+
+	expect(await listSongs(device.services)).toEqual([]);
+	expect(await listAudioPaths(device)).toEqual([]);
+});

@@ -1,0 +1,17 @@
+import type { Settings } from "../settings/settings";
+import type { ReadonlyValue } from "../utilities/observable-value";
+
+/** Calls `listener` when the setting `name` changes, and not for the other settings. */
+export function subscribeToSetting(
+	settings: ReadonlyValue<Settings>,
+	name: keyof Settings,
+	listener: () => void,
+): void {
+	let previousValue = settings.get()[name];
+	settings.subscribe(({ [name]: value }) => {
+		if (value !== previousValue) {
+			previousValue = value;
+			listener();
+		}
+	});
+}
