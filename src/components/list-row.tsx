@@ -18,6 +18,8 @@ export interface ListRowProps extends Omit<PressableProps, "style" | "children">
 	subtitleIcon?: ReactNode;
 	/** Usually a Cover. */
 	leading?: ReactNode;
+	/** Text before the title, such as a number. */
+	prefix?: ReactNode;
 	/** After the texts, inside the pressable area. */
 	detail?: ReactNode;
 	/** Controls after the pressable area. */
@@ -35,6 +37,7 @@ export function ListRow({
 	subtitleColor,
 	subtitleIcon,
 	leading,
+	prefix,
 	detail,
 	trailing,
 	isActive = false,
@@ -46,6 +49,7 @@ export function ListRow({
 		<View style={styles.row(Boolean(trailing))}>
 			<Pressable {...pressableProps} style={styles.main}>
 				{leading && <View style={isDimmed ? styles.dimmed : undefined}>{leading}</View>}
+				{prefix}
 				<View style={styles.texts}>
 					<Text
 						variant={isDimmed ? "body" : "rowTitle"}

@@ -1,8 +1,7 @@
 import { skipToken, type UseQueryResult, useQuery } from "@tanstack/react-query";
+import type { CoverSize } from "~/core/covers/cover-files";
 import { useIsOnline } from "./device";
 import { useServices } from "./services";
-
-export type CoverResolution = "thumbnail" | "large";
 
 /** A cover that could not be fetched is requested again at the next mount or connection. */
 function useCoverQuery<Data>(
@@ -21,14 +20,9 @@ function useCoverQuery<Data>(
 }
 
 /** Returns undefined while the cover loads, and null when there is none. */
-export function useCoverUri(
-	coverRef: string | null,
-	resolution: CoverResolution,
-): string | null | undefined {
+export function useCoverUri(coverRef: string | null, size: CoverSize): string | null | undefined {
 	const { covers } = useServices();
-	const query = useCoverQuery(["coverUri", resolution], coverRef, (ref) =>
-		covers.getCoverUri(ref, resolution),
-	);
+	const query = useCoverQuery(["coverUri", size], coverRef, (ref) => covers.getCoverUri(ref, size));
 	return coverRef === null || query.isError ? null : query.data;
 }
 

@@ -1,4 +1,5 @@
 import { format } from "date-fns/format";
+import type { Source } from "~/core/models/source";
 import { i18n } from "~/i18n";
 
 const MINUTE_MS = 60_000;
@@ -77,4 +78,23 @@ export function joinDetails(...parts: (string | number | false | null | undefine
 
 export function formatArtist(artist: string | null): string {
 	return artist ?? i18n.t("unknownArtist");
+}
+
+/** The phone's source has no name of its own. */
+export function formatSourceName(source: Source): string {
+	return source.kind === "local" ? i18n.t("thisPhone") : source.displayName;
+}
+
+/** "9 songs • 41 min". */
+export function formatCollectionSize({
+	trackCount,
+	durationMs,
+}: {
+	trackCount: number;
+	durationMs: number;
+}): string {
+	return joinDetails(
+		i18n.t("songCount", { count: trackCount }),
+		durationMs > 0 && formatTotalDuration(durationMs),
+	);
 }

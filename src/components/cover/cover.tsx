@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { Musicnote } from "iconsax-react-nativejs";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet as NativeStyleSheet, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconComponent } from "~/primitives/icon";
@@ -13,20 +13,23 @@ export const ROW_COVER_SIZE = 52;
 const MAXIMUM_THUMBNAIL_SIZE = 200;
 
 interface CoverFrameProps {
-	/** Determines the gradient that replaces a missing image: the album key where there is one. */
-	fallbackKey: string;
-	fallbackIcon?: IconComponent;
 	size?: number;
 	/** "circle" is for artists. */
 	shape?: "rounded" | "circle" | "square";
 	hasShadow?: boolean;
 }
 
+interface CoverProps extends CoverFrameProps {
+	/** Determines the gradient that replaces a missing image: the album key where there is one. */
+	fallbackKey: string;
+	fallbackIcon?: IconComponent;
+}
+
 /** A cover from the library. */
 export function Cover({
 	coverRef,
 	...props
-}: CoverFrameProps & { coverRef: string | null }): ReactElement {
+}: CoverProps & { coverRef: string | null }): ReactElement {
 	const isLarge = (props.size ?? ROW_COVER_SIZE) > MAXIMUM_THUMBNAIL_SIZE;
 	return <CoverImage {...props} uri={useCoverUri(coverRef, isLarge ? "large" : "thumbnail")} />;
 }
@@ -37,14 +40,10 @@ export function CoverImage({
 	fallbackKey,
 	fallbackIcon = Musicnote,
 	size = ROW_COVER_SIZE,
-	shape = "rounded",
-	hasShadow = false,
-}: CoverFrameProps & { uri: string | null | undefined }): ReactElement {
+	...frameProps
+}: CoverProps & { uri: string | null | undefined }): ReactElement {
 	return (
-		<View
-			aria-hidden
-			style={[styles.frame(shape, size), { width: size, height: size }, hasShadow && styles.shadow]}
-		>
+		<CoverFrame {...frameProps} size={size}>
 			{uri === null && (
 				<>
 					<LinearGradient
@@ -62,12 +61,28 @@ export function CoverImage({
 				<Image
 					source={uri}
 					recyclingKey={uri}
-					alt=""
+					accessibilityLabel=""
 					cachePolicy="memory"
 					transition={FADE_DURATION_MS}
 					style={NativeStyleSheet.absoluteFill}
 				/>
 			)}
+		</CoverFrame>
+	);
+}
+
+export function CoverFrame({
+	size = ROW_COVER_SIZE,
+	shape = "rounded",
+	hasShadow = false,
+	children,
+}: CoverFrameProps & { children: ReactNode }): ReactElement {
+	return (
+		<View
+			aria-hidden
+			style={[styles.frame(shape, size), { width: size, height: size }, hasShadow && styles.shadow]}
+		>
+			{children}
 		</View>
 	);
 }

@@ -16,3 +16,16 @@ export function dismissAndOpen(href: Href): void {
 	}
 	router.navigate(href);
 }
+
+// Keys hold any character of a tag, slashes included, so they are query parameters.
+export function getAlbumHref(albumKey: string): Href {
+	return { pathname: "/album", params: { albumKey } };
+}
+
+export function getArtistHref(artistKey: string): Href {
+	return { pathname: "/artist", params: { artistKey } };
+}
+
+export function getPlaylistHref(playlistId: string): Href {
+	return { pathname: "/playlist/[playlistId]", params: { playlistId } };
+}

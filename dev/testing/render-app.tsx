@@ -1,0 +1,17 @@
+import path from "node:path";
+import { render } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
+import { AppProviders } from "~/components/app-providers";
+import type { Services } from "~/core/create-services";
+
+const ROUTES_DIRECTORY = path.resolve(__dirname, "../../src/app");
+
+/** Mounts the real routes. The router's renderRouter would install fake timers, which stop the core. */
+export function renderApp(services: Services, initialUrl = "/"): void {
+	render(
+		<AppProviders services={services}>
+			<ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={initialUrl} />
+		</AppProviders>,
+	);
+}

@@ -1,0 +1,101 @@
+import type { PreviewControls } from "@dev/preview/preview-controls";
+import { expect, type Locator, type Page } from "@playwright/test";
+import type { NetworkType } from "~/core/platform/device";
+
+const LAUNCH_TIMEOUT_MS = 120_000;
+
+/** Arranges the states that a test starts from, and finds the controls that many tests use. */
+export class AppDriver {
+	constructor(readonly page: Page) {}
+
+	/** Loads the page anew, as a launch after a kill does. Stored data stays. */
+	async launch(path = "/"): Promise<void> {
+		await this.page.goto(path, { timeout: LAUNCH_TIMEOUT_MS });
+		await this.page.waitForFunction(() => window.tunebrook !== undefined, null, {
+			timeout: LAUNCH_TIMEOUT_MS,
+		});
+	}
+
+	/** Grants the permission and waits for the scan of the phone's Music directory. */
+	async scanPhone(): Promise<void> {
+		await this.page.evaluate(async () => {
+			const { localLibrary, scanner } = window.tunebrook.services;
+			await localLibrary.requestAccess();
+			await scanner.scan("local");
+		});
+	}
+
+	/** Signs in and waits for the scan. Returns the source id. */
+	addSource(provider: Parameters<PreviewControls["addSource"]>[0]): Promise<string> {
+		return this.page.evaluate((name) => window.tunebrook.addSource(name), provider);
+	}
+
+	setNetwork(networkType: NetworkType): Promise<void> {
+		return this.page.evaluate(
+			(type) => window.tunebrook.device.networkMonitor.networkType.set(type),
+			networkType,
+		);
+	}
+
+	/** Waits until the track called `title` is current and its position advances. */
+	async expectPlaying(title: string): Promise<void> {
+		const readPlayback = (): Promise<{ title?: string; status: string; positionMs: number }> =>
+			this.page.evaluate(() => {
+				const { nowPlaying, status, positionMs } = window.tunebrook.services.playback;
+				return {
+					title: nowPlaying.get()?.title,
+					status: status.get(),
+					positionMs: positionMs.get(),
+				};
+			});
+		await expect.poll(readPlayback).toMatchObject({ title, status: "playing" });
+		const { positionMs } = await readPlayback();
+		await expect.poll(async () => (await readPlayback()).positionMs).toBeGreaterThan(positionMs);
+	}
+
+	/** The top bottom sheet. */
+	get sheet(): Locator {
+		return this.page.getByRole("dialog").last();
+	}
+
+	getButton(name: string): Locator {
+		return this.page.getByRole("button", { name, exact: true });
+	}
+
+	/** A tab of the tab bar or a tab chip. */
+	getTab(name: string): Locator {
+		return this.page.getByRole("tab", { name, exact: true });
+	}
+
+	/** A row's label is "title, artist, state". */
+	getTrackRow(title: string): Locator {
+		return this.page
+			.getByRole("button", { name: `${title}, ` })
+			.and(this.page.locator(`[aria-label^=${JSON.stringify(`${title}, `)}]`));
+	}
+
+	/** Opens the menu of the row or page called `name`, and presses `action`. */
+	async chooseMenuAction(name: string, action: string): Promise<void> {
+		await this.getButton(`More options for ${name}`).click();
+		await this.sheet.getByRole("button", { name: action, exact: true }).click();
+	}
+
+	/** Drags in small steps, as a finger does. */
+	async drag(control: Locator, offset: { x?: number; y?: number }): Promise<void> {
+		await control.hover();
+		const box = await control.boundingBox();
+		if (!box) {
+			throw new Error(`The control ${control} is not visible.`);
+		}
+		const { mouse } = this.page;
+		await mouse.down();
+		// A press starts its drag only after the pressed state is rendered.
+		await this.page.waitForTimeout(300);
+		await mouse.move(
+			box.x + box.width / 2 + (offset.x ?? 0),
+			box.y + box.height / 2 + (offset.y ?? 0),
+			{ steps: 20 },
+		);
+		await mouse.up();
+	}
+}

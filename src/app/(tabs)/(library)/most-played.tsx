@@ -1,0 +1,1 @@
+export { MostPlayedPage as default } from "~/pages/listening/listening-pages";

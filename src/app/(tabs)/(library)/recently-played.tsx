@@ -1,0 +1,1 @@
+export { RecentlyPlayedPage as default } from "~/pages/listening/listening-pages";

@@ -1,0 +1,1 @@
+export { ReorderPlaylistPage as default } from "~/pages/playlist/reorder-playlist-page";

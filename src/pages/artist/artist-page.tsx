@@ -1,0 +1,114 @@
+import { FlashList } from "@shopify/flash-list";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ArtistCover } from "~/components/cover/library-covers";
+import { AlbumTile } from "~/components/library/album-tile";
+import {
+	CollectionHeader,
+	CollectionSkeleton,
+	PlayButtons,
+} from "~/components/library/collection-header";
+import { TrackRow } from "~/components/library/track-row";
+import { MenuButton } from "~/components/list-row";
+import { showArtistMenu } from "~/components/menus/artist-menu";
+import { PagedFlashList } from "~/components/paged-list/paged-flash-list";
+import { Screen } from "~/components/screen/screen";
+import { SectionHeader } from "~/components/section-header";
+import { NotFoundState } from "~/components/states/not-found-state";
+import { QueryView } from "~/components/states/query-view";
+import type { Album, Artist } from "~/core/models/track";
+import { joinDetails } from "~/state/format";
+import { createTrackSource } from "~/state/library";
+import { useServices } from "~/state/services";
+import { createListCollection } from "~/state/track-collection";
+import { useDataQuery } from "~/state/use-data-query";
+import { SCREEN_MARGIN } from "~/theme/themes";
+
+const ALBUM_TILE_SIZE = 132;
+
+export function ArtistPage(): ReactElement {
+	const { artistKey = "" } = useLocalSearchParams<{ artistKey?: string }>();
+	const services = useServices();
+	const query = useDataQuery(["tracks"], ["artistPage", artistKey], async () => ({
+		artist: await services.library.getArtist(artistKey),
+		albums: await services.library.listArtistAlbums(artistKey),
+	}));
+	const artist = query.data?.artist;
+	return (
+		<Screen
+			tintCoverRef={artist?.coverRef}
+			actions={
+				artist && <MenuButton name={artist.name} onPress={() => showArtistMenu(services, artist)} />
+			}
+		>
+			<QueryView query={query} skeleton={<CollectionSkeleton />}>
+				{({ albums }) =>
+					artist ? <ArtistContent artist={artist} albums={albums} /> : <NotFoundState />
+				}
+			</QueryView>
+		</Screen>
+	);
+}
+
+function ArtistContent({ artist, albums }: { artist: Artist; albums: Album[] }): ReactElement {
+	const { t } = useTranslation(["common", "library"]);
+	const services = useServices();
+	const list = { kind: "artist", artistKey: artist.key } as const;
+	const collection = createListCollection(services, list, artist.name);
+	return (
+		<PagedFlashList
+			source={createTrackSource(services, list)}
+			renderHeader={(trackCount = artist.trackCount) => (
+				<>
+					<CollectionHeader
+						renderCover={(size) => <ArtistCover artist={artist} size={size * 0.75} hasShadow />}
+						title={artist.name}
+						details={joinDetails(
+							albums.length > 0 && t("albumCount", { count: albums.length }),
+							t("songCount", { count: trackCount }),
+						)}
+					>
+						<PlayButtons collection={collection} />
+					</CollectionHeader>
+					{albums.length > 0 && (
+						<>
+							<SectionHeader isInList title={t("library:tabs.albums")} />
+							<FlashList
+								horizontal
+								data={albums}
+								keyExtractor={(album) => album.key}
+								showsHorizontalScrollIndicator={false}
+								contentContainerStyle={{ paddingRight: SCREEN_MARGIN }}
+								renderItem={({ item: album }) => (
+									<View style={{ paddingLeft: SCREEN_MARGIN }}>
+										<AlbumTile
+											album={album}
+											size={ALBUM_TILE_SIZE}
+											subtitle={joinDetails(
+												album.year,
+												t("songCount", { count: album.trackCount }),
+											)}
+										/>
+									</View>
+								)}
+							/>
+						</>
+					)}
+					<SectionHeader isInList title={t("library:tabs.songs")} />
+				</>
+			)}
+			renderRow={(track, index) => (
+				<TrackRow
+					track={track}
+					index={index}
+					collection={collection}
+					note={track.album ?? undefined}
+					menuOptions={{ currentPage: "artist" }}
+				/>
+			)}
+			emptyState={<NotFoundState />}
+		/>
+	);
+}
