@@ -1,4 +1,4 @@
-import { type BufferConfig, type TimedMetadata, VideoPlayer } from "react-native-video";
+import { type TimedMetadata, type VideoConfig, VideoPlayer } from "react-native-video";
 import type {
 	AudioEngine,
 	AudioPlayer,
@@ -8,7 +8,7 @@ import type {
 } from "~/core/platform/audio-engine";
 
 /** The library's default of 10 s suits video. Audio is small enough to bridge a tunnel. */
-const TRACK_BUFFER_CONFIG: BufferConfig = {
+const TRACK_BUFFER_CONFIG: VideoConfig["bufferConfig"] = {
 	minBufferMs: 120_000,
 	maxBufferMs: 300_000,
 	preferredForwardBufferDurationMs: 300_000,

@@ -1,40 +1,24 @@
 import { z } from "zod";
-import type { SqlExecutor } from "../database/database";
-import type { CoreEvents } from "../events";
-import type { Platform } from "../platform";
-import type { SampleFeedDependencies } from "../samples/sample-feed";
+import type { LibraryServices } from "../create-library-services";
+import type { DownloadServices } from "../downloads/create-download-services";
 import { SamplesService } from "../samples/samples-service";
 import { ObservableValue } from "../utilities/observable-value";
 import { createStoredValue } from "../utilities/stored-value";
 import { ActiveMode } from "./active-mode";
 import { AudioOutput } from "./audio-output";
 import { CurrentTrack } from "./current-track";
-import { MediaSessionBridge, type MediaSessionBridgeDependencies } from "./media-session-bridge";
-import { PlayableTrackFinder, type PlayableTrackFinderDependencies } from "./playable-track-finder";
+import { MediaSessionBridge } from "./media-session-bridge";
+import { PlayableTrackFinder } from "./playable-track-finder";
 import { PlaybackController } from "./playback-controller";
 import type { PlaybackNotice } from "./playback-mode";
-import { ProgressRecorder, type ProgressRecorderDependencies } from "./progress-recorder";
+import { ProgressRecorder } from "./progress-recorder";
 import { REPEAT_MODES } from "./queue";
 import { QueueMode } from "./queue-mode";
 import { QueueStore } from "./queue-store";
 import { SleepTimer } from "./sleep-timer";
 import { TrackPreloader } from "./track-preloader";
-import { TrackResolver, type TrackResolverDependencies } from "./track-resolver";
-import {
-	UpcomingTracksLoader,
-	type UpcomingTracksLoaderDependencies,
-} from "./upcoming-tracks-loader";
-
-export type PlaybackDependencies = TrackResolverDependencies &
-	PlayableTrackFinderDependencies &
-	SampleFeedDependencies &
-	Pick<UpcomingTracksLoaderDependencies, "streamCache"> &
-	Pick<ProgressRecorderDependencies, "history"> &
-	Pick<MediaSessionBridgeDependencies, "covers"> & {
-		platform: Platform;
-		database: SqlExecutor;
-		events: CoreEvents;
-	};
+import { TrackResolver } from "./track-resolver";
+import { UpcomingTracksLoader } from "./upcoming-tracks-loader";
 
 export interface PlaybackServices {
 	playback: PlaybackController;
@@ -42,7 +26,9 @@ export interface PlaybackServices {
 }
 
 /** Resolves when the saved queue's current track is restored, paused and without a request. */
-export async function createPlayback(services: PlaybackDependencies): Promise<PlaybackServices> {
+export async function createPlayback(
+	services: LibraryServices & DownloadServices,
+): Promise<PlaybackServices> {
 	const { audioEngine, mediaSession, clock, keyValueStore } = services.platform;
 	const output = new AudioOutput(audioEngine);
 	const queueStore = new QueueStore({ keyValueStore, database: services.database });

@@ -1,4 +1,5 @@
 import type { CoreEvents } from "../events";
+import type { LibraryService } from "../library/library-service";
 import type { Track } from "../models/track";
 import { runInBackground } from "../utilities/async";
 import { ObservableValue } from "../utilities/observable-value";
@@ -8,7 +9,7 @@ import type { QueueStore } from "./queue-store";
 export interface CurrentTrackDependencies {
 	events: CoreEvents;
 	queueStore: QueueStore;
-	library: { getTrack(trackId: number): Promise<Track | null> };
+	library: Pick<LibraryService, "getTrack">;
 }
 
 /** Keeps the description of the queue's current track equal to its row in the library. */

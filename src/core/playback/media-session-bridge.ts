@@ -1,3 +1,4 @@
+import type { CoverService } from "../covers/cover-service";
 import type { Clock } from "../platform/device";
 import type {
 	MediaSession,
@@ -15,7 +16,7 @@ export interface MediaSessionBridgeDependencies {
 	mediaSession: MediaSession;
 	clock: Clock;
 	playback: PlaybackController;
-	covers: { getCoverUri(coverRef: string, size: "large"): Promise<string | null> };
+	covers: Pick<CoverService, "getCoverUri">;
 }
 
 /** Shows what plays on the lock screen and in the notification, and runs their commands. */

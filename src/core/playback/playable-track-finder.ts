@@ -1,3 +1,5 @@
+import type { StreamCache } from "../downloads/stream-cache";
+import type { LibraryService } from "../library/library-service";
 import type { Track } from "../models/track";
 import type { NetworkType } from "../platform/device";
 import type { ReadonlyValue } from "../utilities/observable-value";
@@ -19,15 +21,20 @@ export interface TrackSearch {
 	failureLog?: FailureLog;
 }
 
+export interface SkippedTrack {
+	track: Track;
+	cause: PlaybackFailureCause;
+}
+
 export interface TrackSearchResult {
 	matches: { entryId: number; track: Track }[];
-	firstSkipped: { track: Track; cause: PlaybackFailureCause } | null;
+	firstSkipped: SkippedTrack | null;
 }
 
 export interface PlayableTrackFinderDependencies {
 	networkType: ReadonlyValue<NetworkType>;
-	library: { getTracks(trackIds: number[]): Promise<Track[]> };
-	streamCache: { getCachedPath(track: Track): Promise<string | null> };
+	library: Pick<LibraryService, "getTracks">;
+	streamCache: Pick<StreamCache, "getCachedPath">;
 }
 
 function listBatchIndexes(queue: Queue, search: TrackSearch, offset: number): number[] {

@@ -1,3 +1,4 @@
+import type { HistoryService } from "../history/history-service";
 import type { Track } from "../models/track";
 import type { Clock } from "../platform/device";
 import { runInBackground } from "../utilities/async";
@@ -15,7 +16,7 @@ function getPlayThresholdMs(durationMs: number): number {
 export interface ProgressRecorderDependencies {
 	clock: Clock;
 	queueStore: QueueStore;
-	history: { recordPlay(trackId: number, listenedMs: number): Promise<void> };
+	history: Pick<HistoryService, "recordPlay">;
 }
 
 /** Holds the position and the listening time of the current entry, saves them and counts plays. */
@@ -39,11 +40,8 @@ export class ProgressRecorder {
 		if (!wasCounted && this.listenedMs >= thresholdMs) {
 			// The save prevents a second count after a relaunch.
 			this.save();
-			const listenedMs = Math.round(this.listenedMs);
-			runInBackground(
-				"Recording a play",
-				this.dependencies.history.recordPlay(track.id, listenedMs),
-			);
+			const { history } = this.dependencies;
+			runInBackground("Recording a play", history.recordPlay(track.id, this.listenedMs));
 		} else if (this.dependencies.clock.now() - this.savedAt >= SAVE_INTERVAL_MS) {
 			this.save();
 		}

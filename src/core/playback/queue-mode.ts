@@ -4,7 +4,7 @@ import { runInBackground } from "../utilities/async";
 import { ObservableValue, type ReadonlyValue } from "../utilities/observable-value";
 import type { CurrentTrack } from "./current-track";
 import { FailureLog } from "./failure-log";
-import type { PlayableTrackFinder } from "./playable-track-finder";
+import type { PlayableTrackFinder, SkippedTrack } from "./playable-track-finder";
 import type { PlaybackFailureCause } from "./playback-failure";
 import type { NowPlaying, PlaybackMode, PlaybackNotice } from "./playback-mode";
 import type { ProgressRecorder } from "./progress-recorder";
@@ -136,7 +136,7 @@ export class QueueMode implements PlaybackMode {
 
 	/** Starts the current entry, or moves to the nearest entry that can play. */
 	private async startPlayableEntry(searchNumber: number): Promise<void> {
-		const { queueStore, repeatMode, finder, notice } = this.dependencies;
+		const { queueStore, repeatMode, finder } = this.dependencies;
 		const queue = queueStore.get();
 		const { matches, firstSkipped } = await finder.findTracks(queue, {
 			startIndex: queue.currentIndex,
@@ -153,14 +153,22 @@ export class QueueMode implements PlaybackMode {
 			this.loadCurrentEntry();
 		} else if (match?.entryId === getCurrentEntryId(queue)) {
 			this.startPlayer(match.track);
-		} else if (match || this.searchStep === -1) {
+		} else if (match) {
+			this.selectEntry(match.entryId);
+			this.reportSkip("trackSkipped", firstSkipped);
+		} else if (this.searchStep === -1) {
 			this.searchStep = 1;
-			this.selectEntry(match?.entryId ?? (getCurrentEntryId(queue) as number));
-			notice.set(firstSkipped && { code: "trackSkipped", ...firstSkipped });
+			this.loadCurrentEntry();
 		} else {
 			this.deactivate();
 			this.loadCurrentEntry();
-			notice.set(firstSkipped && { code: "nothingPlayable", ...firstSkipped });
+			this.reportSkip("nothingPlayable", firstSkipped);
+		}
+	}
+
+	private reportSkip(code: PlaybackNotice["code"], skipped: SkippedTrack | null): void {
+		if (skipped !== null) {
+			this.dependencies.notice.set({ code, ...skipped });
 		}
 	}
 

@@ -2,6 +2,8 @@ import type { Clock, NetworkType, Unsubscribe } from "../platform/device";
 import type { ReadonlyValue } from "../utilities/observable-value";
 
 const STALL_TIMEOUT_MS = 30_000;
+/** Without a network, only a file or a seek within the buffer can end the buffering. */
+const OFFLINE_STALL_TIMEOUT_MS = 5000;
 
 /**
  * Reports buffering that will not end by itself: it outlasts the timeout, or the network changes
@@ -21,9 +23,11 @@ export class StallDetector {
 				unsubscribe();
 			}
 		} else if (this.subscriptions.length === 0) {
+			const { clock, networkType } = this.dependencies;
+			const timeoutMs = networkType.get() === "none" ? OFFLINE_STALL_TIMEOUT_MS : STALL_TIMEOUT_MS;
 			this.subscriptions = [
-				this.dependencies.clock.setTimer(this.onStalled, STALL_TIMEOUT_MS),
-				this.dependencies.networkType.subscribe(this.onStalled),
+				clock.setTimer(this.onStalled, timeoutMs),
+				networkType.subscribe(this.onStalled),
 			];
 		}
 	}

@@ -1,9 +1,13 @@
+import type { DownloadService } from "../downloads/download-service";
+import type { StreamCache } from "../downloads/stream-cache";
+import type { LibraryService } from "../library/library-service";
 import type { AudioFormat } from "../models/audio-format";
 import type { Track } from "../models/track";
 import type { Platform } from "../platform";
 import type { NetworkType } from "../platform/device";
 import type { StreamOptions, StreamRequest } from "../sources/source-client";
 import { SourceError } from "../sources/source-error";
+import type { StreamService } from "../sources/stream-service";
 import type { ReadonlyValue } from "../utilities/observable-value";
 import { canPlayFormat, getCopyFormat, getTrackFormat } from "./format-support";
 
@@ -26,22 +30,10 @@ export interface ResolveOptions {
 export interface TrackResolverDependencies {
 	platform: Pick<Platform, "configuration" | "fileSystem" | "audioDecoder">;
 	networkType: ReadonlyValue<NetworkType>;
-	library: { getTrack(trackId: number): Promise<Track | null> };
-	streams: {
-		resolve(track: Track, options?: StreamOptions): Promise<StreamRequest>;
-		verify(track: Track, options?: StreamOptions): Promise<{ request: StreamRequest }>;
-		canTranscode(track: Track): boolean;
-	};
-	streamCache: {
-		getCachedPath(track: Track): Promise<string | null>;
-		fetch(track: Track, signal?: AbortSignal): Promise<string>;
-		getOrCreateDerivedFile(
-			track: Track,
-			extension: string,
-			create: (destinationPath: string) => Promise<void>,
-		): Promise<string>;
-	};
-	downloads: { reportMissingFile(trackId: number): Promise<void> };
+	library: Pick<LibraryService, "getTrack">;
+	streams: Pick<StreamService, "resolve" | "verify" | "canTranscode">;
+	streamCache: Pick<StreamCache, "getCachedPath" | "fetch" | "getOrCreateDerivedFile">;
+	downloads: Pick<DownloadService, "reportMissingFile">;
 }
 
 /** Finds audio that the phone can decode: the download, else the cached copy, else the stream. */

@@ -1,3 +1,4 @@
+import type { StreamCache } from "../downloads/stream-cache";
 import type { Track } from "../models/track";
 import { runInBackground } from "../utilities/async";
 import type { ReadonlyValue } from "../utilities/observable-value";
@@ -12,7 +13,7 @@ export interface UpcomingTracksLoaderDependencies {
 	repeatMode: ReadonlyValue<RepeatMode>;
 	finder: PlayableTrackFinder;
 	preloader: TrackPreloader;
-	streamCache: { prefetch(tracks: Track[]): void };
+	streamCache: Pick<StreamCache, "prefetch">;
 }
 
 /** While started, keeps the next track preloaded and the next two cached. */
@@ -56,7 +57,7 @@ export class UpcomingTracksLoader {
 		if (updateNumber !== this.updateCount) {
 			return;
 		}
-		streamCache.prefetch(tracks.filter((track) => !track.isAvailableOffline));
+		streamCache.prefetch(tracks);
 		if (tracks[0]) {
 			preloader.preload(tracks[0], 0);
 		} else {

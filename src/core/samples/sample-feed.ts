@@ -1,9 +1,10 @@
+import type { LibraryService } from "../library/library-service";
 import type { Sort } from "../models/sort";
 import { isTrackPlayable, type Track } from "../models/track";
 import type { NetworkType } from "../platform/device";
 import type { ReadonlyValue } from "../utilities/observable-value";
 
-export const CLIP_DURATION_MS = 20_000;
+const CLIP_DURATION_MS = 20_000;
 
 export interface SampleClip {
 	track: Track;
@@ -14,14 +15,11 @@ export interface SampleClip {
 
 export interface SampleFeedDependencies {
 	networkType: ReadonlyValue<NetworkType>;
-	library: {
-		listTrackIds(list: { kind: "songs"; sort: Sort; isOfflineOnly: boolean }): Promise<number[]>;
-		getTracks(trackIds: number[]): Promise<Track[]>;
-	};
+	library: Pick<LibraryService, "listTrackIds" | "getTracks">;
 }
 
 /** The middle 20 seconds, or the whole of a shorter track. */
-export function createClip(track: Track): SampleClip {
+function createClip(track: Track): SampleClip {
 	const startMs = Math.round(Math.max(track.durationMs - CLIP_DURATION_MS, 0) / 2);
 	const durationMs = Math.min(track.durationMs || CLIP_DURATION_MS, CLIP_DURATION_MS);
 	return { track, startMs, durationMs };

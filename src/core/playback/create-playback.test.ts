@@ -1,0 +1,141 @@
+import {
+	addTracks,
+	getCurrentTitle,
+	getQueueTitles,
+	waitUntilPlaying,
+} from "@dev/testing/playback-helpers";
+import type { TestDevice } from "@dev/testing/test-device";
+import { useTestDevice } from "@dev/testing/use-test-device";
+import { waitUntil } from "@dev/testing/wait-until";
+import { beforeEach, describe, expect, test } from "@jest/globals";
+import { runInBackground } from "../utilities/async";
+import { QUEUE_CURSOR_KEY, QUEUE_KEY } from "./queue-store";
+
+const getDevice = useTestDevice();
+let device: TestDevice;
+
+beforeEach(async () => {
+	device = getDevice();
+	await device.launch();
+});
+
+async function startQueue(provider: "local" | "navidrome"): Promise<number[]> {
+	const trackIds = await addTracks(device, provider, "ABCD", 60_000);
+	device.services.playback.playTracks(trackIds.slice(0, 3), { context: { kind: "songs" } });
+	await waitUntilPlaying(device, "A");
+	return trackIds;
+}
+
+test("play next on D gives A,D,B,C, and a relaunch shows that queue paused", async () => {
+	const trackIds = await startQueue("local");
+	device.services.playback.playNext(trackIds.slice(3));
+	device.services.playback.setRepeatMode("all");
+	const { playback } = await device.relaunch();
+	expect([await getQueueTitles(device), getCurrentTitle(device)]).toEqual(["ADBC", "A"]);
+	expect([playback.status.get(), playback.repeatMode.get()]).toEqual(["paused", "all"]);
+	expect(playback.queue.get().context).toEqual({ kind: "songs" });
+});
+
+test("a kill loses at most 5 s of position, and play continues there", async () => {
+	await startQueue("local");
+	device.audioEngine.advance(23_000);
+	const { playback } = await device.relaunch();
+	const positionMs = playback.positionMs.get();
+	expect(positionMs).toBeGreaterThanOrEqual(18_000);
+	playback.play();
+	await waitUntilPlaying(device, "A");
+	expect(device.audioEngine.audiblePlayer?.positionMs).toBe(positionMs);
+});
+
+test("a pause saves the exact position", async () => {
+	await startQueue("local");
+	device.audioEngine.advance(2750);
+	device.services.playback.pause();
+	expect((await device.relaunch()).playback.positionMs.get()).toBe(2750);
+});
+
+test("a restored remote queue creates no player and shows no notification", async () => {
+	await startQueue("navidrome");
+	await device.relaunch();
+	expect(await getQueueTitles(device)).toBe("ABC");
+	expect([device.audioEngine.players, device.mediaSession.metadata]).toEqual([[], null]);
+});
+
+test("shuffle 50, skip ten, go back one and relaunch keeps the order", async () => {
+	const trackIds = await addTracks(device, "local", "ABCDEFGHIJ", 3000);
+	const { playback } = device.services;
+	playback.playTracks(Array(5).fill(trackIds).flat(), { isShuffled: true });
+	const order = playback.queue.get().trackIds;
+	for (let skipCount = 0; skipCount < 10; skipCount++) {
+		playback.next();
+	}
+	playback.previous();
+	const restored = (await device.relaunch()).playback;
+	expect(restored.queue.get()).toMatchObject({ trackIds: order, currentIndex: 9 });
+	restored.setShuffled(false);
+	expect(await getQueueTitles(device)).toBe("ABCDEFGHIJ".repeat(5));
+});
+
+test("removing a source removes its tracks from the queue, and playback moves on", async () => {
+	const remoteIds = await addTracks(device, "navidrome", "RS");
+	const localIds = await addTracks(device, "local", "L");
+	const { playback, sources } = device.services;
+	playback.playTracks([...remoteIds, ...localIds]);
+	await waitUntilPlaying(device, "R");
+	const sourceId = playback.nowPlaying.get()?.track?.sourceId as string;
+	await sources.remove(sourceId, { shouldKeepDownloads: false });
+	await waitUntilPlaying(device, "L");
+	expect(playback.queue.get().trackIds).toEqual(localIds);
+});
+
+test("the restored queue plays during a scan that never ends", async () => {
+	await addTracks(device, "navidrome", "R");
+	await startQueue("local");
+	device.server.interceptor = () => undefined;
+	const { playback, scanner, sources } = await device.relaunch();
+	const sourceId = sources.list.get().find((source) => source.kind === "server")?.id as string;
+	runInBackground("Scanning", scanner.scan(sourceId));
+	playback.play();
+	await waitUntilPlaying(device, "A");
+	await waitUntil(() => sources.getSource(sourceId)?.status === "scanning");
+	expect(await getQueueTitles(device)).toBe("ABC");
+});
+
+describe("a damaged saved queue launches paused with its valid items", () => {
+	async function relaunchWith(queueText: string, cursor: object): Promise<unknown> {
+		device.kill();
+		device.keyValueStore.set(QUEUE_KEY, queueText);
+		device.keyValueStore.set(QUEUE_CURSOR_KEY, JSON.stringify(cursor));
+		const { playback } = await device.launch();
+		const title = getCurrentTitle(device);
+		await waitUntil(() => !playback.queue.get().trackIds.includes(999));
+		return [playback.status.get(), title, await getQueueTitles(device)];
+	}
+
+	test("a removed track", async () => {
+		const [a, b] = await startQueue("local");
+		const state = await relaunchWith(`{"trackIds":[${a},999,${b}]}`, { index: 0, trackId: a });
+		expect(state).toEqual(["paused", "A", "AB"]);
+	});
+
+	test("a removed current track", async () => {
+		const [a, b] = await startQueue("local");
+		const state = await relaunchWith(`{"trackIds":[${a},999,${b}]}`, { index: 1, trackId: 999 });
+		expect(state).toEqual(["paused", "B", "AB"]);
+	});
+
+	test("an index past the end", async () => {
+		const [a, b] = await startQueue("local");
+		expect(await relaunchWith(`{"trackIds":[${a},${b}]}`, { index: 7 })).toEqual([
+			"paused",
+			"B",
+			"AB",
+		]);
+	});
+
+	test("truncated JSON", async () => {
+		const [a, b, c] = await startQueue("local");
+		const state = await relaunchWith(`{"trackIds":[${a},${b},${c}`, { index: 1, trackId: b });
+		expect(state).toEqual(["paused", "B", "AB"]);
+	});
+});
