@@ -55,19 +55,20 @@ export class MediaBrowserApi {
 			Device: operatingSystem === "ios" ? "iPhone" : "Android",
 			DeviceId: deviceId,
 			Version: appVersion,
-			// Jellyfin 12 refuses Emby's token header.
 			...(provider === "jellyfin" && accessToken ? { Token: accessToken } : {}),
 		}).map(([name, value]) => `${name}="${encodeURIComponent(value)}"`);
 		this.headers = {
 			Authorization: `${provider === "emby" ? "Emby" : "MediaBrowser"} ${fields.join(", ")}`,
-			...(provider === "emby" && accessToken ? { "X-Emby-Token": accessToken } : {}),
 		};
 		this.apiBaseUrl = getApiBaseUrl(provider, baseUrl);
 		this.http = new SourceHttp(platform, classifyResponse);
 	}
 
 	buildUrl(path: string, parameters: QueryParameters = {}): string {
-		return buildUrl(this.apiBaseUrl + path, parameters);
+		const { provider, accessToken } = this.session;
+		// Unlike Authorization, Emby's own token header would follow a redirect to another origin.
+		const api_key = provider === "emby" ? accessToken : undefined;
+		return buildUrl(this.apiBaseUrl + path, { ...parameters, api_key });
 	}
 
 	getJson<Body>(

@@ -27,7 +27,6 @@ const pageSchema = z.object({
 export function createPlexHeaders(
 	platform: Pick<Platform, "configuration">,
 	clientId: string,
-	token?: string,
 ): Record<string, string> {
 	return {
 		"X-Plex-Client-Identifier": clientId,
@@ -35,7 +34,6 @@ export function createPlexHeaders(
 		"X-Plex-Version": platform.configuration.appVersion,
 		// The transcoder refuses a platform for which the server has no profile.
 		"X-Plex-Platform": "Generic",
-		...(token ? { "X-Plex-Token": token } : {}),
 	};
 }
 
@@ -47,9 +45,9 @@ export class PlexApi {
 	constructor(
 		platform: Pick<Platform, "httpClient" | "clock" | "configuration">,
 		private readonly baseUrl: string,
-		credential: PlexCredential,
+		private readonly credential: PlexCredential,
 	) {
-		this.headers = createPlexHeaders(platform, credential.clientId, credential.accessToken);
+		this.headers = createPlexHeaders(platform, credential.clientId);
 		this.http = new SourceHttp(platform);
 	}
 
@@ -58,7 +56,9 @@ export class PlexApi {
 		if (!path.startsWith("/")) {
 			throw new SourceError("invalidResponse", "The server sent a key that is not a path.");
 		}
-		return buildUrl(this.baseUrl + path, parameters);
+		// As a header, the token would follow a redirect to another origin.
+		const token = { "X-Plex-Token": this.credential.accessToken };
+		return buildUrl(this.baseUrl + path, { ...parameters, ...token });
 	}
 
 	async getJson<Body>(

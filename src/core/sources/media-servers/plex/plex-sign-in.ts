@@ -51,15 +51,12 @@ async function fetchPlexAccount(
 	const http = new SourceHttp(platform, classifyPlexTvResponse);
 	const apiUrl = `${platform.configuration.getProviderBaseUrl("plex.tv")}/api/v2`;
 	const { username, password, twoFactorCode, signal } = login;
-	const createHeaders = (token?: string): Record<string, string> => ({
-		...createPlexHeaders(platform, clientId, token),
-		Accept: "application/json",
-	});
+	const headers = { ...createPlexHeaders(platform, clientId), Accept: "application/json" };
 	const user = await http.requestJson(
 		{
 			method: "POST",
 			url: `${apiUrl}/users/signin`,
-			headers: { ...createHeaders(), "Content-Type": "application/x-www-form-urlencoded" },
+			headers: { ...headers, "Content-Type": "application/x-www-form-urlencoded" },
 			data: {
 				login: username,
 				password,
@@ -71,7 +68,7 @@ async function fetchPlexAccount(
 		userSchema,
 	);
 	const resources = await http.requestJson(
-		{ url: `${apiUrl}/resources`, headers: createHeaders(user.authToken), signal },
+		{ url: `${apiUrl}/resources`, headers: { ...headers, "X-Plex-Token": user.authToken }, signal },
 		z.array(z.unknown()),
 	);
 	return { userId: user.id, resources: parseValidItems(resources, resourceSchema) };
