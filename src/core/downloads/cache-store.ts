@@ -4,7 +4,7 @@ import { deleteUnreferencedFiles } from "./delete-unreferenced-files";
 import type { DownloadDependencies } from "./dependencies";
 
 export const CACHE_DIRECTORY = "stream-cache";
-const BYTES_PER_MEGABYTE = 1_000_000;
+export const BYTES_PER_MEGABYTE = 1_000_000;
 const NEXT_USE_ORDER = "(SELECT ifnull(max(use_order), 0) + 1 FROM cached_files)";
 
 export interface CacheKey {

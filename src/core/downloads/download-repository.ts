@@ -122,14 +122,14 @@ export class DownloadRepository {
 		);
 	}
 
-	/** Running, waiting and failed downloads in queue order, then finished ones, newest first. */
+	/** Running, waiting and failed downloads in queue order, then finished ones by title. */
 	listRows(page: PageRange): Promise<DownloadRow[]> {
 		return this.dependencies.database.queryAll(
 			`SELECT id AS trackId, download_failure_cause AS failureCause, download_size_bytes AS sizeBytes
 			FROM tracks WHERE download_state != 'none'
 			ORDER BY
 				CASE download_state WHEN 'downloading' THEN 0 WHEN 'queued' THEN 1 WHEN 'failed' THEN 2 ELSE 3 END,
-				iif(download_state = 'done', -download_position, download_position)
+				iif(download_state = 'done', title_key, download_position), id
 			LIMIT ? OFFSET ?`,
 			[page.limit, page.offset],
 		);

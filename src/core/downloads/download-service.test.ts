@@ -155,8 +155,8 @@ test("the summary and the list cover pending, failed and finished downloads", as
 	expect(items.map((item) => [item.track.title, item.failureCause, item.sizeBytes])).toEqual([
 		["D", null, null],
 		["C", "notFound", null],
-		["B", null, b.file.bytes.length],
 		["A", null, a.file.bytes.length],
+		["B", null, b.file.bytes.length],
 	]);
 	expect(await downloads.getSummary()).toMatchObject({
 		pendingCount: 1,

@@ -1,0 +1,1 @@
+export { LicensesPage as default } from "~/pages/settings/licenses-page";
