@@ -3,9 +3,9 @@ import { type CloudProvider, isCloudProvider, type ServerProvider } from "~/core
 import { signInToCloudDrive } from "~/core/sources/cloud/sign-in-to-cloud-drive";
 import { signInToServer } from "~/core/sources/media-servers/sign-in-to-server";
 
-/** Signs in to a fake provider, includes all its directories and scans. Returns the source id. */
+/** Signs in to a fake provider and includes all its directories. Returns the source id. */
 export async function addFakeSource(
-	{ platform, sources, scanner }: Services,
+	{ platform, sources }: Services,
 	provider: CloudProvider | ServerProvider,
 	server: { url: string; login: { username: string; password: string } },
 ): Promise<string> {
@@ -26,6 +26,5 @@ export async function addFakeSource(
 		sourceId,
 		directories.map((directory) => ({ ...directory, isIncluded: true })),
 	);
-	await scanner.scan(sourceId);
 	return sourceId;
 }

@@ -34,7 +34,10 @@ export function exposePreviewControls(services: Services): void {
 				"backend",
 				"describe",
 			);
-			return addFakeSource({ ...services, platform }, provider, { url: fakeProvidersUrl, login });
+			const server = { url: fakeProvidersUrl, login };
+			const sourceId = await addFakeSource({ ...services, platform }, provider, server);
+			await services.scanner.scan(sourceId);
+			return sourceId;
 		},
 	};
 }

@@ -7,13 +7,15 @@ import type { RemoteProvider } from "../servers/fake-providers-server";
 import type { TestDevice } from "./test-device";
 
 /** Puts `files` on the fake provider, signs in and scans everything. Returns the source id. */
-export function connectFakeSource(
+export async function connectFakeSource(
 	device: TestDevice,
 	provider: RemoteProvider,
 	files: FakeFile[],
 ): Promise<string> {
 	device.server.getLibrary(provider).files = files;
-	return addFakeSource(device.services, provider, device.server);
+	const sourceId = await addFakeSource(device.services, provider, device.server);
+	await device.services.scanner.scan(sourceId);
+	return sourceId;
 }
 
 /** Writes `files` to the phone, grants the permission and scans the "Music" directory. */
