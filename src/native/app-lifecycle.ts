@@ -1,0 +1,13 @@
+import { AppState } from "react-native";
+import type { AppLifecycle } from "~/core/platform/device";
+
+export const appLifecycle: AppLifecycle = {
+	subscribeToForeground(listener) {
+		const subscription = AppState.addEventListener("change", (state) => {
+			if (state === "active") {
+				listener();
+			}
+		});
+		return () => subscription.remove();
+	},
+};
