@@ -24,6 +24,8 @@ function createScreensProject(platform) {
 		resolver: "react-native-worklets/jest/resolver.js",
 		setupFiles: ["react-native-gesture-handler/jestSetup", "react-native-unistyles/mocks"],
 		setupFilesAfterEnv: ["<rootDir>/dev/testing/set-up-screens.js"],
+		// Expo's Babel preset leaves import() to Metro, and Jest cannot run it.
+		transform: { [`/node_modules/(${esModulePackages.join("|")})/.+\\.js$`]: "@swc/jest" },
 		transformIgnorePatterns: [
 			`/node_modules/(?!(.*/node_modules/)?(${transformedPackages}))`,
 			"/node_modules/react-native-reanimated/plugin/",

@@ -75,7 +75,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.full,
 	},
 	tab: (isSelected: boolean) => ({
-		paddingHorizontal: theme.space(2),
+		paddingHorizontal: theme.space(1.75),
 		paddingVertical: theme.space(1),
 		backgroundColor: isSelected ? theme.colors.text : theme.colors.tonal,
 	}),

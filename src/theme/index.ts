@@ -9,8 +9,7 @@ declare module "react-native-unistyles" {
 	}
 }
 
-// Colors stay literal values, because gradients and animations compute with them.
-StyleSheet.configure({ themes, settings: { adaptiveThemes: true, CSSVars: false } });
+StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });
 
 export function applyThemeSetting(setting: Settings["theme"]): void {
 	UnistylesRuntime.setAdaptiveThemes(setting === "auto");

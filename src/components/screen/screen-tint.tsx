@@ -1,17 +1,20 @@
-import { useAtomValue } from "jotai";
 import { type ReactElement, useId, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useCoverColors } from "~/state/covers";
-import { currentCoverRefAtom } from "~/state/current-cover";
+import { useServices } from "~/state/services";
+import { useObservable } from "~/state/use-observable";
 import { getScreenTint, pickAccentColor } from "~/theme/cover-colors";
 
 /** A glow from the top corner, in the color of `coverRef`, else of the current cover. */
 export function ScreenTint({ coverRef }: { coverRef?: string | null }): ReactElement {
 	const { theme } = useUnistyles();
 	const gradientId = useId();
-	const currentCoverRef = useAtomValue(currentCoverRefAtom);
+	const currentCoverRef = useObservable(
+		useServices().playback.nowPlaying,
+		(nowPlaying) => nowPlaying?.coverRef ?? null,
+	);
 	const coverColors = useCoverColors(coverRef ?? currentCoverRef);
 	const tint = useMemo(
 		() => getScreenTint(pickAccentColor(coverColors) ?? theme.colors.defaultTint, theme),

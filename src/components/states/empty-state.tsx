@@ -114,7 +114,7 @@ const styles = StyleSheet.create((theme) => ({
 		justifyContent: "center",
 		gap: theme.space(isWindowShort ? 2 : 3.5),
 		paddingHorizontal: theme.space(3),
-		paddingVertical: theme.space(isWindowShort ? 2 : 4),
+		paddingVertical: theme.space(isWindowShort ? 2 : 8),
 	}),
 	texts: { maxWidth: 340, gap: theme.space(1) },
 }));

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { Driver2, ImportCurve } from "iconsax-react-nativejs";
+import { Driver, ImportCurve } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
@@ -26,7 +26,7 @@ export function LibraryPage(): ReactElement {
 						onPress={() => router.push("/downloads")}
 					/>
 					<IconButton
-						icon={Driver2}
+						icon={Driver}
 						label={t("openSources")}
 						onPress={() => router.push("/sources")}
 					/>
