@@ -5,13 +5,17 @@ import { getMockContext } from "expo-router/testing-library";
 import { AppProviders } from "~/components/app-providers";
 import type { Services } from "~/core/create-services";
 
-const ROUTES_DIRECTORY = path.resolve(__dirname, "../../src/app");
+const routes = getMockContext(path.resolve(__dirname, "../../src/app"));
+// Loading the routes here keeps their first transform out of a test's timeout.
+for (const routeKey of routes.keys()) {
+	routes(routeKey);
+}
 
 /** Mounts the real routes. The router's renderRouter would install fake timers, which stop the core. */
 export function renderApp(services: Services, initialUrl = "/"): void {
 	render(
 		<AppProviders services={services}>
-			<ExpoRoot context={getMockContext(ROUTES_DIRECTORY)} location={initialUrl} />
+			<ExpoRoot context={routes} location={initialUrl} />
 		</AppProviders>,
 	);
 }

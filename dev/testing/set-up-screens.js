@@ -19,6 +19,14 @@ jest.dontMock("react-native-reanimated");
 require("react-native-reanimated").setUpTests();
 require("~/theme");
 
+// The timers that expire cached queries must not keep Jest's process alive.
+require("@tanstack/react-query").timeoutManager.setTimeoutProvider({
+	setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+	clearTimeout,
+	setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+	clearInterval,
+});
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // The core runs on real I/O, so it updates screens outside act(). Tests wait with findBy queries.

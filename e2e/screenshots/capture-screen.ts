@@ -7,6 +7,25 @@ const PHONE_SIZE = { width: 390, height: 844 };
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
 /** Covers fade in and sheets spring into place after a change of size or theme. */
 const ANIMATION_DURATION_MS = 600;
+/** On a busy machine a layout can take several slow frames to start its animation. */
+const LAYOUT_FRAME_COUNT = 8;
+
+async function waitForAnimations(page: Page): Promise<void> {
+	await page.evaluate(async (frameCount) => {
+		for (let frame = 0; frame < frameCount; frame++) {
+			await new Promise(requestAnimationFrame);
+		}
+	}, LAYOUT_FRAME_COUNT);
+	await page.waitForTimeout(ANIMATION_DURATION_MS);
+}
+
+/** Uses the app's setting, because Chromium can drop the event of an emulated color scheme. */
+function setTheme(page: Page, theme: "light" | "dark"): Promise<void> {
+	return page.evaluate((name) => {
+		const { settings } = window.tunebrook.services;
+		settings.set({ ...settings.get(), theme: name });
+	}, theme);
+}
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
 	const { violations } = await new AxeBuilder({ page })
@@ -23,15 +42,15 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** Saves the current screen in both themes and sizes, and fails on serious accessibility violations. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
-	for (const colorScheme of ["dark", "light"] as const) {
-		await page.emulateMedia({ colorScheme });
+	for (const theme of ["dark", "light"] as const) {
+		await setTheme(page, theme);
 		for (const size of [SMALL_PHONE_SIZE, PHONE_SIZE]) {
 			await page.setViewportSize(size);
-			await page.waitForTimeout(ANIMATION_DURATION_MS);
+			await waitForAnimations(page);
 			await page.screenshot({
-				path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}-${size.width}.png`,
+				path: `${OUTPUT_DIRECTORY}/${name}-${theme}-${size.width}.png`,
 			});
 		}
-		expect.soft(await listSeriousViolations(page), `${name} (${colorScheme})`).toEqual([]);
+		expect.soft(await listSeriousViolations(page), `${name} (${theme})`).toEqual([]);
 	}
 }

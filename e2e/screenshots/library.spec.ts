@@ -37,3 +37,58 @@ test("library tabs and sheets", async ({ app, page }) => {
 	await app.getTab("Favorites").click();
 	await captureScreen(page, "library-favorites-empty");
 });
+
+test("search, album and artist", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await app.addSource("navidrome");
+	await app.getTab("Search").click();
+	await captureScreen(page, "search-start");
+	await page.getByRole("searchbox").fill("zzz");
+	await captureScreen(page, "search-no-matches");
+	await page.getByRole("searchbox").fill("al");
+	await captureScreen(page, "search-results");
+
+	await page.getByRole("searchbox").fill("estuaries");
+	await page.getByRole("button", { name: /^Estuaries/ }).click();
+	await app.getTrackRow("Low Tide").click();
+	await captureScreen(page, "album");
+	await page.getByRole("link", { name: "The Salt Choir" }).click();
+	await captureScreen(page, "artist");
+
+	await app.getTab("Library").click();
+	await app.chooseMenuAction("Apogee", "Go to album");
+	await captureScreen(page, "album-discs");
+});
+
+test("playlists and history", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await page.evaluate(async () => {
+		const { library, playlists, history } = window.tunebrook.services;
+		const sort = { field: "title", isDescending: false } as const;
+		const trackIds = await library.listTrackIds({ kind: "songs", sort, isOfflineOnly: false });
+		await playlists.createPlaylist("Songs for a slow Sunday morning by the sea", trackIds);
+		await playlists.createPlaylist("Running");
+		for (const trackId of trackIds.slice(0, 6)) {
+			await history.recordPlay(trackId, 10_000);
+		}
+	});
+	await app.getTab("Playlists").click();
+	await captureScreen(page, "playlists");
+
+	await app.getButton("New playlist").click();
+	await app.getButton("Create").click();
+	await captureScreen(page, "playlist-name");
+	await app.getButton("Cancel").click();
+
+	await page.getByRole("button", { name: /^Songs for a slow/ }).click();
+	await captureScreen(page, "playlist");
+	await app.getButton("Reorder").click();
+	await captureScreen(page, "playlist-reorder");
+	await app.getButton("Done").click();
+	await app.getButton("Back").click();
+
+	await page.getByRole("button", { name: /^History/ }).click();
+	await captureScreen(page, "playlists-history");
+});

@@ -74,6 +74,20 @@ export class AppDriver {
 			.and(this.page.locator(`[aria-label^=${JSON.stringify(`${title}, `)}]`));
 	}
 
+	/** Returns the names of the visible rows that have a menu, from the top. */
+	listRowNames(): Promise<string[]> {
+		// FlashList recycles its rows, so the document's order is not the order on screen.
+		return this.page
+			.getByRole("button", { name: /^More options for / })
+			.evaluateAll((buttons) =>
+				buttons
+					.sort(
+						(left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top,
+					)
+					.map((button) => String(button.ariaLabel).replace("More options for ", "")),
+			);
+	}
+
 	/** Opens the menu of the row or page called `name`, and presses `action`. */
 	async chooseMenuAction(name: string, action: string): Promise<void> {
 		await this.getButton(`More options for ${name}`).click();

@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { type ColorName, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
+import {
+	type ColorName,
+	NARROW_SCREEN_WIDTH,
+	SCREEN_MARGIN,
+	TOUCH_TARGET_SIZE,
+} from "~/theme/themes";
 import { Icon, type IconComponent } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
@@ -65,8 +70,12 @@ export function ChipRow({ children, role }: ChipRowProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create((theme) => ({
-	row: { flexDirection: "row", gap: theme.space(1), paddingHorizontal: SCREEN_MARGIN },
+const styles = StyleSheet.create((theme, runtime) => ({
+	row: {
+		flexDirection: "row",
+		gap: theme.space(runtime.screen.width < NARROW_SCREEN_WIDTH ? 0.5 : 1),
+		paddingHorizontal: SCREEN_MARGIN,
+	},
 	target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
 	chip: {
 		flexDirection: "row",
@@ -75,7 +84,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.full,
 	},
 	tab: (isSelected: boolean) => ({
-		paddingHorizontal: theme.space(1.75),
+		paddingHorizontal: theme.space(runtime.screen.width < NARROW_SCREEN_WIDTH ? 1 : 1.75),
 		paddingVertical: theme.space(1),
 		backgroundColor: isSelected ? theme.colors.text : theme.colors.tonal,
 	}),

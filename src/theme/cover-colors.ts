@@ -7,7 +7,7 @@ extend([a11yPlugin]);
 /** WCAG asks for 4.5. The margin covers the rounding between a gradient's stops. */
 const MINIMUM_CONTRAST = 4.6;
 const LIGHTNESS_STEP = 0.01;
-const MAXIMUM_TINT_SATURATION = 70;
+const MAXIMUM_TINT_SATURATION = { light: 80, dark: 50 };
 
 export type Gradient = readonly [string, string];
 
@@ -24,7 +24,11 @@ function clampContrast(color: string, textColors: string[], shouldDarken: boolea
 export function getScreenTint(coverColor: string, theme: Theme): string {
 	const { text, secondaryText, accent, error } = theme.colors;
 	const { h, s } = colord(coverColor).toHsl();
-	const vividColor = colord({ h, s: Math.min(s, MAXIMUM_TINT_SATURATION), l: 50 }).toHex();
+	const vividColor = colord({
+		h,
+		s: Math.min(s, MAXIMUM_TINT_SATURATION[theme.isDark ? "dark" : "light"]),
+		l: 50,
+	}).toHex();
 	return clampContrast(vividColor, [text, secondaryText, accent, error], theme.isDark);
 }
 

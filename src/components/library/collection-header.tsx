@@ -9,10 +9,8 @@ import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useServices } from "~/state/services";
 import { playCollection, type TrackCollection } from "~/state/track-collection";
-import { SCREEN_MARGIN } from "~/theme/themes";
+import { NARROW_SCREEN_WIDTH, SCREEN_MARGIN } from "~/theme/themes";
 import { ListSkeleton } from "../list-row";
-
-const NARROW_WINDOW_WIDTH = 360;
 
 function useHeaderCoverSize(): number {
 	return Math.min(Math.round(useWindowDimensions().height / 8) * 2, 240);
@@ -62,7 +60,7 @@ export function PlayButtons({
 }): ReactElement {
 	const { t } = useTranslation();
 	const services = useServices();
-	const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+	const isCompact = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
 	return (
 		<View style={styles.buttons}>
 			<Button
