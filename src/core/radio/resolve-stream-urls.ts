@@ -1,0 +1,79 @@
+import type { AxiosInstance } from "axios";
+import { throwIfCancelled } from "../utilities/async";
+import { getExtension } from "../utilities/paths";
+import { parseHttpUrl } from "./http-url";
+import { isHlsPlaylist, parseStationPlaylist } from "./parse-station-playlist";
+
+const PLAYLIST_EXTENSIONS = ["m3u", "pls"];
+const MAX_PLAYLIST_BYTES = 32 * 1024;
+const MAX_PLAYLIST_DEPTH = 2;
+/** The entries of a playlist are mirrors of one stream, so a few are enough. */
+const MAX_MIRROR_COUNT = 3;
+const PLAYLIST_TIMEOUT_MS = 10_000;
+
+type PlaylistResponse = { kind: "playlist"; text: string } | { kind: "stream" | "failed" };
+
+/** Some servers answer a playlist's address with the endless stream, which axios would buffer. */
+async function fetchPlaylist(
+	httpClient: AxiosInstance,
+	url: string,
+	signal: AbortSignal,
+): Promise<PlaylistResponse> {
+	throwIfCancelled(signal);
+	const request = new AbortController();
+	const abortRequest = (): void => request.abort();
+	signal.addEventListener("abort", abortRequest);
+	try {
+		const { data } = await httpClient.get<string>(url, {
+			responseType: "text",
+			timeout: PLAYLIST_TIMEOUT_MS,
+			signal: request.signal,
+			// The XMLHttpRequest adapter ignores maxContentLength.
+			onDownloadProgress: ({ loaded }) => {
+				if (loaded > MAX_PLAYLIST_BYTES) {
+					abortRequest();
+				}
+			},
+		});
+		return data.length > MAX_PLAYLIST_BYTES || isHlsPlaylist(data)
+			? { kind: "stream" }
+			: { kind: "playlist", text: data };
+	} catch {
+		throwIfCancelled(signal);
+		return { kind: request.signal.aborted ? "stream" : "failed" };
+	} finally {
+		signal.removeEventListener("abort", abortRequest);
+	}
+}
+
+/**
+ * Returns the addresses that a player can open for `stationUrl`, best first, or none when its
+ * playlist is empty or cannot be read. It rejects only with CancelledError.
+ */
+export async function resolveStreamUrls(
+	httpClient: AxiosInstance,
+	stationUrl: string,
+	signal: AbortSignal,
+	depth = 0,
+): Promise<string[]> {
+	const url = parseHttpUrl(stationUrl);
+	if (url === null) {
+		return [];
+	}
+	if (!PLAYLIST_EXTENSIONS.includes(getExtension(url.pathname))) {
+		return [url.href];
+	}
+	if (depth === MAX_PLAYLIST_DEPTH) {
+		return [];
+	}
+	const response = await fetchPlaylist(httpClient, url.href, signal);
+	if (response.kind !== "playlist") {
+		return response.kind === "stream" ? [url.href] : [];
+	}
+	const streamUrls = await Promise.all(
+		parseStationPlaylist(response.text, url.href)
+			.slice(0, MAX_MIRROR_COUNT)
+			.map((entryUrl) => resolveStreamUrls(httpClient, entryUrl, signal, depth + 1)),
+	);
+	return streamUrls.flat().slice(0, MAX_MIRROR_COUNT);
+}
