@@ -116,6 +116,6 @@ export function interceptStreams(
 		isStreamRequest(request) && remainingCount-- > 0 ? handler(request, response, next) : next();
 }
 
-export function isStreamRequest(request: Pick<RecordedRequest, "url">): boolean {
+function isStreamRequest(request: Pick<RecordedRequest, "url">): boolean {
 	return request.url.includes("/rest/stream");
 }

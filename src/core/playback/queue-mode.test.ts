@@ -5,7 +5,6 @@ import {
 	addTracks,
 	collectNotices,
 	getCurrentTitle,
-	isStreamRequest,
 	playToEnd,
 	skipRetryDelaysUntil,
 	waitUntilPaused,
@@ -160,13 +159,13 @@ describe("offline", () => {
 		expect(notices).toEqual(["trackSkipped B offline"]);
 	});
 
-	test("with a server that never answers, downloads play with no content request", async () => {
+	test("with a server that never answers, downloads play with no request", async () => {
 		device.server.interceptor = () => undefined;
 		device.server.requests.length = 0;
 		(await device.relaunch()).playback.playTracks([trackIds[0] as number, trackIds[2] as number]);
 		await playToEnd(device, "A");
 		await waitUntilPlaying(device, "C");
-		expect(device.server.requests.filter(isStreamRequest)).toEqual([]);
+		expect(device.server.requests).toEqual([]);
 	});
 });
 
