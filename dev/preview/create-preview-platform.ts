@@ -3,10 +3,14 @@ import type { Platform } from "~/core/platform";
 import type { AudioDecoder } from "~/core/platform/audio-decoder";
 import { createKeyValueStore } from "~/native/key-value-store";
 import { openSqlDatabase } from "~/native/sql-database";
+import { stationLogos } from "~/native/station-logos";
 import { createDevConfiguration } from "../fakes/create-dev-configuration";
+import { FakeBilling } from "../fakes/fake-billing";
 import { FakeDownloader } from "../fakes/fake-downloader";
 import { FakeMediaSession } from "../fakes/fake-media-session";
+import { redirectStationPlaylists, redirectStationStreams } from "../fakes/redirect-stations";
 import { rejectRequestsWhenOffline } from "../fakes/reject-requests-when-offline";
+import { watchIcyMetadata } from "../fakes/watch-icy-metadata";
 import { backendUrl, callBackend, createRemoteAdapter } from "./backend-client";
 import { HtmlAudioEngine } from "./html-audio-engine";
 import { popupOAuthBrowser, previewDevice } from "./preview-device";
@@ -24,6 +28,13 @@ export async function createPreviewPlatform(): Promise<Platform> {
 	const description = await callBackend<BackendDescription>("backend", "describe");
 	const httpClient = axios.create();
 	rejectRequestsWhenOffline(httpClient, previewDevice.networkMonitor);
+	const fakeRadioUrl = `${description.fakeProvidersUrl}/radio`;
+	redirectStationPlaylists(httpClient, fakeRadioUrl);
+	const audioEngine = new HtmlAudioEngine({
+		networkType: previewDevice.networkMonitor.networkType,
+		isLocalUrl: (url) => url.startsWith(backendUrl),
+		watchMetadata: watchIcyMetadata,
+	});
 	return {
 		...previewDevice,
 		configuration: createDevConfiguration({
@@ -36,10 +47,7 @@ export async function createPreviewPlatform(): Promise<Platform> {
 		fileSystem: previewFileSystem,
 		musicStorage: previewMusicStorage,
 		imageTools: previewImageTools,
-		audioEngine: new HtmlAudioEngine({
-			networkType: previewDevice.networkMonitor.networkType,
-			isLocalUrl: (url) => url.startsWith(backendUrl),
-		}),
+		audioEngine: redirectStationStreams(audioEngine, fakeRadioUrl),
 		audioDecoder: createRemoteAdapter<AudioDecoder>("audioDecoder", {}),
 		mediaSession: new FakeMediaSession(),
 		downloader: new FakeDownloader({
@@ -51,6 +59,8 @@ export async function createPreviewPlatform(): Promise<Platform> {
 		randomSource: {
 			getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
 		},
+		stationLogos,
+		createBilling: (accountApi) => new FakeBilling(accountApi),
 		oauthBrowser: popupOAuthBrowser,
 	};
 }

@@ -6,6 +6,7 @@ import type { FakeLibrary } from "./fake-library";
 import { type FakeProvider, TEST_LOGIN } from "./fake-provider";
 import { allowLoopbackOrigins, listenOnLoopback, type RunningServer } from "./listen";
 import { FAKE_MEDIA_SERVERS } from "./media/fake-media-servers";
+import { FakeRadio } from "./radio/fake-radio";
 
 export type RemoteProvider = CloudProvider | ServerProvider;
 
@@ -25,6 +26,7 @@ export class FakeProvidersServer {
 	readonly requests: RecordedRequest[] = [];
 	readonly login = { ...TEST_LOGIN };
 	readonly faults = { isUnreachable: false, isUnauthorized: false, isSlow: false, latencyMs: 0 };
+	readonly radio: FakeRadio;
 	/** Runs before the providers. It answers the request itself, or calls `next`. */
 	interceptor: RequestHandler | null = null;
 	private readonly libraries = new Map<string, FakeLibrary>();
@@ -36,6 +38,8 @@ export class FakeProvidersServer {
 	) {
 		app.use(allowLoopbackOrigins);
 		app.use(this.applyFaults);
+		this.radio = new FakeRadio(`${server.url}/radio`);
+		this.mountRouter("radio", this.radio.router);
 		for (const [provider, createFake] of Object.entries(FAKE_FACTORIES)) {
 			const library: FakeLibrary = { files: [] };
 			const fake = createFake({ library, login: this.login, origin: server.url });

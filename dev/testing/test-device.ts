@@ -4,14 +4,17 @@ import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { createServices, type Services } from "~/core/create-services";
 import type { Platform } from "~/core/platform";
+import type { BillingFactory } from "~/core/platform/billing";
 import type { Configuration } from "~/core/platform/configuration";
 import { createDevConfiguration } from "../fakes/create-dev-configuration";
+import { FakeBilling } from "../fakes/fake-billing";
 import { FakeClock } from "../fakes/fake-clock";
 import { FakeAppLifecycle, FakeNetworkMonitor, FakePermissions } from "../fakes/fake-device";
 import { FakeDownloader } from "../fakes/fake-downloader";
 import { FakeMediaSession } from "../fakes/fake-media-session";
 import { FakeOAuthBrowser } from "../fakes/fake-oauth-browser";
 import { MemoryKeyValueStore, MemorySecureStore } from "../fakes/memory-stores";
+import { redirectStationPlaylists, redirectStationStreams } from "../fakes/redirect-stations";
 import { createNodeHttpClient } from "../node/create-node-http-client";
 import { FakeAudioEngine } from "../node/fake-audio-engine";
 import { NodeAudioDecoder } from "../node/node-audio-decoder";
@@ -19,6 +22,7 @@ import { NodeFileSystem } from "../node/node-file-system";
 import { NodeImageTools } from "../node/node-image-tools";
 import { NodeMusicStorage } from "../node/node-music-storage";
 import { NodeSqlDatabase } from "../node/node-sql-database";
+import { nodeStationLogos } from "../node/node-station-logos";
 import { sendNodeRequest } from "../node/send-node-request";
 import { FakeProvidersServer } from "../servers/fake-providers-server";
 import { AppProcess } from "./app-process";
@@ -41,6 +45,7 @@ export class TestDevice {
 	clock = new FakeClock();
 	audioEngine = this.createAudioEngine();
 	mediaSession = new FakeMediaSession();
+	createBilling: BillingFactory = (accountApi) => new FakeBilling(accountApi);
 	process = new AppProcess();
 	private sqlDatabase: NodeSqlDatabase | null = null;
 	private launchedServices: Services | null = null;
@@ -62,6 +67,7 @@ export class TestDevice {
 			networkMonitor: this.networkMonitor,
 			sendRequest: sendNodeRequest,
 		});
+		redirectStationPlaylists(this.httpClient, server.radio.url);
 		this.databasePath = join(directory, "library.db");
 	}
 
@@ -96,7 +102,7 @@ export class TestDevice {
 			fileSystem: this.fileSystem,
 			musicStorage: this.musicStorage,
 			imageTools: this.imageTools,
-			audioEngine: this.audioEngine,
+			audioEngine: redirectStationStreams(this.audioEngine, this.server.radio.url),
 			audioDecoder: new NodeAudioDecoder(),
 			mediaSession: this.mediaSession,
 			downloader: this.downloader,
@@ -106,6 +112,8 @@ export class TestDevice {
 			networkMonitor: this.networkMonitor,
 			appLifecycle: this.appLifecycle,
 			permissions: this.permissions,
+			stationLogos: nodeStationLogos,
+			createBilling: this.createBilling,
 			oauthBrowser: this.oauthBrowser,
 		};
 		const guardedAdapters = Object.fromEntries(

@@ -6,11 +6,13 @@ import {
 } from "./downloads/create-download-services";
 import type { Platform } from "./platform";
 import { createPlayback, type PlaybackServices } from "./playback/create-playback";
+import { RadioService } from "./radio/radio-service";
 import { startSourceRefresh } from "./sources/source-refresh";
 import { runInBackground } from "./utilities/async";
 
 export interface Services extends LibraryServices, DownloadServices, PlaybackServices {
 	api: ApiClient;
+	radio: RadioService;
 }
 
 /** Resolves without any network request, so the app opens even when no source answers. */
@@ -19,9 +21,10 @@ export async function createServices(platform: Platform): Promise<Services> {
 	const api = new ApiClient(base);
 	const downloadServices = createDownloadServices(base);
 	const playbackServices = await createPlayback({ ...base, ...downloadServices });
+	const radio = new RadioService({ ...base, ...playbackServices, api });
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
 	startSourceRefresh(base);
-	return { ...base, ...downloadServices, ...playbackServices, api };
+	return { ...base, ...downloadServices, ...playbackServices, api, radio };
 }

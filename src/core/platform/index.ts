@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 import type { AudioDecoder } from "./audio-decoder";
 import type { AudioEngine } from "./audio-engine";
+import type { BillingFactory } from "./billing";
 import type { Configuration } from "./configuration";
 import type {
 	AppLifecycle,
@@ -16,6 +17,7 @@ import type { ImageTools } from "./image-tools";
 import type { MediaSession } from "./media-session";
 import type { MusicStorage } from "./music-storage";
 import type { SqlDatabase } from "./sql-database";
+import type { StationLogos } from "./station-logos";
 import type { KeyValueStore, SecureStore } from "./stores";
 
 /** Everything that the core needs from the device. An entry point supplies the implementations. */
@@ -37,5 +39,7 @@ export interface Platform {
 	networkMonitor: NetworkMonitor;
 	appLifecycle: AppLifecycle;
 	permissions: Permissions;
+	stationLogos: StationLogos;
+	createBilling: BillingFactory;
 	oauthBrowser: OAuthBrowser;
 }

@@ -22,7 +22,7 @@ export interface ListingPage {
 }
 
 export interface ListingOptions {
-	/** Descendants of the listed directory whose content must be left out. */
+	/** Directories whose content must be left out. Only descendants of the listed one apply. */
 	excludedDirectories: SourceDirectory[];
 	signal: AbortSignal;
 }

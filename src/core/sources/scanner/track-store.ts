@@ -60,10 +60,12 @@ export function formatFileAssignments(incoming: string): string {
 }
 
 const SCANNED_COLUMNS = [...FILE_COLUMNS, ...TAG_COLUMNS];
+/** Materializing parses each row once; `value ->> N` would parse it for every column. */
 const UPSERT_TRACKS_SQL = `
+WITH rows AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?3))
 INSERT INTO tracks (source_id, added_at, ${SCANNED_COLUMNS.join(", ")})
-SELECT ?, ?, ${SCANNED_COLUMNS.map((_, index) => `value ->> ${index}`).join(", ")}
-FROM json_each(?) WHERE TRUE
+SELECT ?1, ?2, ${SCANNED_COLUMNS.map((_, index) => `fields ->> '$[${index}]'`).join(", ")}
+FROM rows WHERE TRUE
 ON CONFLICT (source_id, remote_id) DO UPDATE SET ${formatFileAssignments("excluded")}`;
 
 function getCoverRef(sourceId: string, { listed, tags }: ScannedTrack): string | null {
