@@ -6,7 +6,7 @@ import { SAMPLE_RATE } from "./synthesize-music";
 /** Low rates keep the whole demo library under 8 MB. */
 const ENCODER_ARGUMENTS: Record<AudioFormat, string> = {
 	mp3: "-c:a libmp3lame -q:a 7",
-	aac: "-c:a aac -b:a 32k",
+	aac: "-c:a aac -b:a 32k -write_id3v2 1",
 	m4a: "-c:a aac -b:a 32k -movflags +faststart",
 	ogg: "-c:a libvorbis -q:a 0",
 	opus: "-c:a libopus -b:a 20k",

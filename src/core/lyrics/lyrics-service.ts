@@ -12,10 +12,12 @@ import { MAX_LYRICS_LENGTH, parseLyricsWithinLimit } from "./parse-lyrics";
 
 /** A rescan rewrites the "file" row, so its deletion is recorded in a row of its own. */
 const DELETED_FILE_ORIGIN = "deletedFile";
+/** A sibling file's or a server's lyrics, kept apart from the embedded ones in the "file" row. */
+const FETCHED_FILE_ORIGIN = "fetchedFile";
 
 const LINES_SCHEMA = z.array(z.object({ timeMs: z.number().nullable(), text: z.string() }));
 
-type StoredOrigin = LyricsOrigin | typeof DELETED_FILE_ORIGIN;
+type StoredOrigin = LyricsOrigin | typeof DELETED_FILE_ORIGIN | typeof FETCHED_FILE_ORIGIN;
 
 interface LyricsRow {
 	origin: StoredOrigin;
@@ -56,17 +58,20 @@ export class LyricsService {
 		);
 		const findRow = (origin: StoredOrigin): LyricsRow | undefined =>
 			rows.find((row) => row.origin === origin);
-		const readLyrics = (origin: LyricsOrigin): Lyrics | null =>
-			createLyrics(origin, parseStoredJson(findRow(origin)?.lines ?? null, LINES_SCHEMA) ?? []);
+		const readLyrics = (origin: LyricsOrigin, row = findRow(origin)): Lyrics | null =>
+			createLyrics(origin, parseStoredJson(row?.lines ?? null, LINES_SCHEMA) ?? []);
 
 		const userLyrics = readLyrics("user");
 		if (userLyrics || findRow(DELETED_FILE_ORIGIN)) {
 			return userLyrics ?? readLyrics("online");
 		}
-		const storedLyrics = readLyrics("file") ?? readLyrics("online");
+		// Fetched lyrics go when the source no longer has them, unless they belong to a download.
+		const isFetchedRowValid = track.lyricsId !== null || track.localPath !== null;
+		const fetchedRow = isFetchedRowValid ? findRow(FETCHED_FILE_ORIGIN) : undefined;
+		const storedLyrics = readLyrics("file", fetchedRow ?? findRow("file")) ?? readLyrics("online");
 		const isOffline =
 			track.sourceKind !== "local" && this.dependencies.networkType.get() === "none";
-		if (track.lyricsId === null || track.lyricsId === findRow("file")?.lyricsId || isOffline) {
+		if (track.lyricsId === null || track.lyricsId === fetchedRow?.lyricsId || isOffline) {
 			return storedLyrics;
 		}
 		try {
@@ -106,7 +111,7 @@ export class LyricsService {
 		);
 		// An empty answer is not stored, so that lyrics added to the server later are found.
 		if (lines.length > 0) {
-			await this.writeRow(track.id, "file", lines, lyricsId);
+			await this.writeRow(track.id, FETCHED_FILE_ORIGIN, lines, lyricsId);
 		}
 		return createLyrics("file", lines);
 	}

@@ -13,7 +13,8 @@ import { MAX_COVER_BYTES } from "../sources/file-tree/interpret-directory";
 
 const MAX_TEXT_LENGTH = 1000;
 const VALUE_SEPARATOR = ";";
-const LYRICS_TAG_ID = /^(?:USLT|ULT|©lyr|WM\/Lyrics|(?:TXXX:)?(?:UNSYNCED|SYNCED)?LYRICS)$/i;
+const LYRICS_TAG_ID =
+	/^(?:USLT|ULT|©lyr|WM\/Lyrics(?:_Synchronised)?|(?:TXXX:)?(?:UNSYNCED|SYNCED)?LYRICS)$/i;
 const LYRICS_VALUE_SCHEMA = z.union([
 	z.string(),
 	z.object({ text: z.string() }).transform(({ text }) => text),

@@ -2,6 +2,7 @@ import { type IAudioMetadata, type IOptions, parseFromTokenizer } from "music-me
 import type { AudioFormat } from "../models/audio-format";
 import type { ByteRange } from "../platform/file-system";
 import type { RandomAccessFile } from "../utilities/random-access-file";
+import { readAscii } from "./bytes";
 import { FileTokenizer } from "./file-tokenizer";
 import { findPictureRanges } from "./find-pictures";
 import { estimateMpegSeconds, hasMpegFrames } from "./mpeg-frames";
@@ -37,10 +38,12 @@ export async function parseAudioFile(
 	const parse = (options: IOptions): Promise<IAudioMetadata> =>
 		runParser(file, format, skippedRanges, options);
 
+	// Ogg states its duration only on its last page, which the `duration` option looks up.
+	const isOgg = readAscii(await file.read({ offset: 0, length: 4 }), 0, 4) === "OggS";
 	// The tags at the end of a file cost a request, so they are read only when they can add a name.
-	let metadata = await parse({ skipPostHeaders: true });
+	let metadata = await parse({ skipPostHeaders: true, duration: isOgg });
 	const { title, artist, album } = metadata.common;
-	if (metadata.format.tagTypes.length > 0 && !(title && artist && album)) {
+	if (!isOgg && metadata.format.tagTypes.length > 0 && !(title && artist && album)) {
 		metadata = await parse({});
 	}
 

@@ -65,17 +65,23 @@ export class ReadAheadFile implements RandomAccessFile {
 		);
 	}
 
-	private async fetchChunk(offset: number, requiredEndOffset: number): Promise<Chunk> {
+	private async fetchChunk(position: number, requiredEndOffset: number): Promise<Chunk> {
 		this.throwIfReadFailed();
 		this.readAheadBytes =
-			offset === this.fetchedEndOffset
+			position === this.fetchedEndOffset
 				? Math.min(this.readAheadBytes * 2, MAX_READ_AHEAD_BYTES)
 				: INITIAL_READ_AHEAD_BYTES;
-		const chunkIndex = this.chunks.filter((chunk) => chunk.offset < offset).length;
-		const length = Math.min(
-			Math.max(requiredEndOffset - offset, this.readAheadBytes),
-			(this.chunks[chunkIndex]?.offset ?? this.sizeBytes) - offset,
+		const chunkIndex = this.chunks.filter((chunk) => chunk.offset < position).length;
+		const previousChunk = this.chunks[chunkIndex - 1];
+		const previousEndOffset = previousChunk ? previousChunk.offset + previousChunk.bytes.length : 0;
+		// A small gap is fetched along, since a later read of it would cost a request of its own.
+		const offset =
+			position - previousEndOffset < INITIAL_READ_AHEAD_BYTES ? previousEndOffset : position;
+		const endOffset = Math.min(
+			Math.max(requiredEndOffset, position + this.readAheadBytes),
+			this.chunks[chunkIndex]?.offset ?? this.sizeBytes,
 		);
+		const length = endOffset - offset;
 		try {
 			this.fetchedByteCount += length;
 			if (this.fetchedByteCount > this.maxFetchedBytes) {
@@ -85,7 +91,7 @@ export class ReadAheadFile implements RandomAccessFile {
 			if (chunk.bytes.length > 0) {
 				this.chunks.splice(chunkIndex, 0, chunk);
 			}
-			this.fetchedEndOffset = offset + length;
+			this.fetchedEndOffset = endOffset;
 			return chunk;
 		} catch (error) {
 			this.failure = { error };
