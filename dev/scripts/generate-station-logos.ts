@@ -2,7 +2,11 @@ import { mkdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
 import curatedStations from "~/core/radio/curated-stations.json";
-import { createLetteringTile, type LetteringTile } from "~/core/radio/lettering-tile";
+import {
+	createLetteringTile,
+	getStationTile,
+	type LetteringTile,
+} from "~/core/radio/lettering-tile";
 
 const OUTPUT_DIRECTORY = join(__dirname, "../../assets/stations");
 const FONT_FILE = require.resolve("@expo-google-fonts/rubik/600SemiBold/Rubik_600SemiBold.ttf");
@@ -46,9 +50,8 @@ async function generateStationLogos(): Promise<void> {
 	await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 	await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 	await renderLogo(GENERIC_TILE, "generic");
-	// Consecutive gradients differ most, which keeps neighbors in the grid apart.
-	for (const [index, { id, logoText }] of curatedStations.entries()) {
-		await renderLogo(createLetteringTile(logoText, index), id);
+	for (const station of curatedStations) {
+		await renderLogo(getStationTile(station), station.id);
 	}
 	await writeFile(join(OUTPUT_DIRECTORY, "index.ts"), createIndexModule());
 }

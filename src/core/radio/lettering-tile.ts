@@ -1,3 +1,6 @@
+import curatedRecords from "./curated-stations.json";
+import type { Station } from "./station";
+
 /** A station's logo as text on a diagonal gradient. The bundled logos are rendered from it. */
 export interface LetteringTile {
 	text: string;
@@ -53,8 +56,13 @@ function abbreviateName(name: string): string {
 	return initials.join("").toUpperCase();
 }
 
-/** The tile of a station that has no working logo. */
-export function createTileForName(name: string): LetteringTile {
+export function getStationTile({ id, name }: Pick<Station, "id" | "name">): LetteringTile {
+	const curatedIndex = curatedRecords.findIndex((record) => record.id === id);
+	const curatedRecord = curatedRecords[curatedIndex];
+	if (curatedRecord) {
+		// Consecutive gradients differ, which keeps neighbors in the grid apart.
+		return createLetteringTile(curatedRecord.logoText, curatedIndex);
+	}
 	const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
 	return createLetteringTile(abbreviateName(name), checksum);
 }

@@ -4,7 +4,6 @@ import type { Database, Transaction } from "../database/database";
 import type { CoreEvents } from "../events";
 import type { Platform } from "../platform";
 import type { NetworkType } from "../platform/device";
-import type { StationLogos } from "../platform/station-logos";
 import type { PlaybackController } from "../playback/playback-controller";
 import { ObservableValue, type ReadonlyValue } from "../utilities/observable-value";
 import { listCuratedStations, preferCuratedStation, type StationFilter } from "./curated-stations";
@@ -24,7 +23,7 @@ export const MAX_STATION_QUERY_LENGTH = 100;
 const searchResponseSchema = z.array(stationSchema.omit({ origin: true }));
 
 export interface RadioServiceDependencies {
-	platform: Pick<Platform, "httpClient" | "clock"> & { stationLogos: StationLogos };
+	platform: Pick<Platform, "httpClient" | "clock" | "stationLogos">;
 	database: Database;
 	events: CoreEvents;
 	networkType: ReadonlyValue<NetworkType>;

@@ -1,0 +1,1 @@
+export { RadioPage as default } from "~/pages/radio/radio-page";

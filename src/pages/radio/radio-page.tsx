@@ -1,0 +1,33 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "~/components/screen/screen";
+import { Chip, ChipRow } from "~/primitives/chip";
+import { CuratedTab } from "./curated-tab";
+import { FavoritesTab } from "./favorites-tab";
+import { SearchTab } from "./search-tab";
+
+const RADIO_TABS = ["curated", "favorites", "search"] as const;
+
+export function RadioPage(): ReactElement {
+	const { t } = useTranslation("radio");
+	const params = useLocalSearchParams<{ tab?: string }>();
+	const selectedTab = RADIO_TABS.find((tab) => tab === params.tab) ?? "curated";
+	return (
+		<Screen header="large" title={t("title")}>
+			<ChipRow role="tablist">
+				{RADIO_TABS.map((tab) => (
+					<Chip
+						key={tab}
+						label={t(`tabs.${tab}`)}
+						isSelected={tab === selectedTab}
+						onPress={() => router.setParams({ tab })}
+					/>
+				))}
+			</ChipRow>
+			{selectedTab === "curated" && <CuratedTab />}
+			{selectedTab === "favorites" && <FavoritesTab />}
+			{selectedTab === "search" && <SearchTab />}
+		</Screen>
+	);
+}
