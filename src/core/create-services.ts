@@ -1,4 +1,5 @@
 import { ApiClient } from "./api/api-client";
+import { type BackupServices, createBackupServices } from "./backup/create-backup-services";
 import { createLibraryServices, type LibraryServices } from "./create-library-services";
 import {
 	createDownloadServices,
@@ -10,7 +11,11 @@ import { RadioService } from "./radio/radio-service";
 import { startSourceRefresh } from "./sources/source-refresh";
 import { runInBackground } from "./utilities/async";
 
-export interface Services extends LibraryServices, DownloadServices, PlaybackServices {
+export interface Services
+	extends LibraryServices,
+		DownloadServices,
+		PlaybackServices,
+		BackupServices {
 	api: ApiClient;
 	radio: RadioService;
 }
@@ -22,9 +27,10 @@ export async function createServices(platform: Platform): Promise<Services> {
 	const downloadServices = createDownloadServices(base);
 	const playbackServices = await createPlayback({ ...base, ...downloadServices });
 	const radio = new RadioService({ ...base, ...playbackServices, api });
+	const backupServices = await createBackupServices({ ...base, api });
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
 	startSourceRefresh(base);
-	return { ...base, ...downloadServices, ...playbackServices, api, radio };
+	return { ...base, ...downloadServices, ...playbackServices, ...backupServices, api, radio };
 }
