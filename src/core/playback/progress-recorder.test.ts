@@ -1,6 +1,5 @@
 import { addTracks, playToEnd, waitUntilPlaying } from "@dev/testing/playback-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
-import { waitUntil } from "@dev/testing/wait-until";
 import { expect, jest, test } from "@jest/globals";
 
 const getDevice = useTestDevice();
@@ -60,10 +59,9 @@ test.each([20_000, 31_000])(
 	async (positionMs) => {
 		await startTrack(60_000);
 		const device = getDevice();
+		const recordPlay = jest.spyOn(device.services.history, "recordPlay");
 		device.audioEngine.advance(positionMs);
-		await waitUntil(
-			async () => positionMs < 30_000 || (await device.services.history.countPlayEvents()),
-		);
+		await Promise.all(recordPlay.mock.results.map((result) => result.value));
 		const { playback, history } = await device.relaunch();
 		const earlierPlayCount = await history.countPlayEvents();
 		const listPlays = watchPlays();

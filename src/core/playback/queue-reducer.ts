@@ -123,7 +123,10 @@ export function reduceQueue(queue: Queue, action: QueueAction): Queue {
 	switch (action.type) {
 		case "replace":
 			return {
-				...insertTracks(clearQueue(queue), action.trackIds, false),
+				trackIds: action.trackIds.slice(),
+				entryIds: createEntryIds(queue.nextEntryId, action.trackIds.length),
+				originalEntryIds: null,
+				nextEntryId: queue.nextEntryId + action.trackIds.length,
 				currentIndex: clampIndex(action.index, action.trackIds.length),
 				context: action.context,
 			};

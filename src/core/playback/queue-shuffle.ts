@@ -1,29 +1,27 @@
 import type { Queue } from "./queue";
 
-// The Park-Miller generator. Its products stay below 2^53, so they are exact.
-const GENERATOR_MODULUS = 2_147_483_647;
-const GENERATOR_MULTIPLIER = 48_271;
-
-function swapItems(list: number[], leftIndex: number, rightIndex: number): void {
-	const leftItem = list[leftIndex] as number;
-	list[leftIndex] = list[rightIndex] as number;
-	list[rightIndex] = leftItem;
-}
+const MAX_INT32 = 0x7fff_ffff;
 
 /** Moves the current entry to `currentIndex`, then applies Fisher-Yates to the entries after it. */
 function shuffleAfter(queue: Queue, currentIndex: number, seed: number): Queue {
 	const trackIds = queue.trackIds.slice();
 	const entryIds = queue.entryIds.slice();
-	if (currentIndex !== queue.currentIndex) {
-		swapItems(trackIds, currentIndex, queue.currentIndex);
-		swapItems(entryIds, currentIndex, queue.currentIndex);
+	for (const list of [trackIds, entryIds]) {
+		list.splice(currentIndex, 0, ...list.splice(queue.currentIndex, 1));
 	}
-	let state = 1 + Math.floor(seed * (GENERATOR_MODULUS - 2));
+	// The xorshift32 generator and the swaps are inline, because Hermes interprets every call.
+	let state = 1 + Math.floor(seed * (MAX_INT32 - 1));
 	for (let index = trackIds.length - 1; index > currentIndex + 1; index--) {
-		state = (state * GENERATOR_MULTIPLIER) % GENERATOR_MODULUS;
-		const otherIndex = currentIndex + 1 + (state % (index - currentIndex));
-		swapItems(trackIds, index, otherIndex);
-		swapItems(entryIds, index, otherIndex);
+		state ^= state << 13;
+		state ^= state >>> 17;
+		state ^= state << 5;
+		const otherIndex = currentIndex + 1 + ((state & MAX_INT32) % (index - currentIndex));
+		const trackId = trackIds[index] as number;
+		const entryId = entryIds[index] as number;
+		trackIds[index] = trackIds[otherIndex] as number;
+		entryIds[index] = entryIds[otherIndex] as number;
+		trackIds[otherIndex] = trackId;
+		entryIds[otherIndex] = entryId;
 	}
 	const originalEntryIds = queue.originalEntryIds ?? queue.entryIds;
 	return { ...queue, trackIds, entryIds, originalEntryIds, currentIndex };

@@ -79,9 +79,9 @@ export function getIndexAfterEnd(queue: Queue, repeatMode: RepeatMode): number |
 }
 
 export function createEntryIds(firstEntryId: number, entryCount: number): number[] {
-	const entryIds: number[] = [];
+	const entryIds = new Array<number>(entryCount);
 	for (let offset = 0; offset < entryCount; offset++) {
-		entryIds.push(firstEntryId + offset);
+		entryIds[offset] = firstEntryId + offset;
 	}
 	return entryIds;
 }
