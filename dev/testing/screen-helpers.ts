@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 /** Waits for the control, then presses it. */
-export async function pressControl(name: string, role = "button"): Promise<void> {
+export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
 	fireEvent.press(await screen.findByRole(role, { name }));
 }
 

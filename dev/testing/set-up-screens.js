@@ -2,6 +2,11 @@ jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
 );
 
+jest.mock("@gorhom/bottom-sheet", () => ({
+	__esModule: true,
+	...require("@gorhom/bottom-sheet/mock"),
+}));
+
 // FlashList's own jestSetup imports a component that the package no longer exports.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 	const createMeasure = (height) => () => ({ x: 0, y: 0, width: 390, height });
@@ -13,7 +18,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 	};
 });
 
-// The router's testing library installs a Reanimated mock that crashes bottom-sheet.
+// The router's testing library installs a Reanimated mock that lacks hooks which the app uses.
 const { configure } = require("expo-router/testing-library");
 jest.dontMock("react-native-reanimated");
 require("react-native-reanimated").setUpTests();

@@ -1,12 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import {
-	type ColorName,
-	NARROW_SCREEN_WIDTH,
-	SCREEN_MARGIN,
-	TOUCH_TARGET_SIZE,
-} from "~/theme/themes";
+import { type ColorName, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { Icon, type IconComponent } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
@@ -27,6 +23,7 @@ export function Chip({
 	isSelected = false,
 	icon,
 }: ChipProps): ReactElement {
+	const isNarrow = useIsNarrowScreen();
 	const isTab = variant === "tab";
 	const selectedColor: ColorName = isTab ? "onFilled" : "accent";
 	const color = isSelected ? selectedColor : "text";
@@ -37,7 +34,12 @@ export function Chip({
 	} as const;
 	return (
 		<Pressable {...accessibilityProps[variant]} onPress={onPress} style={styles.target}>
-			<View style={[styles.chip, isTab ? styles.tab(isSelected) : styles.outlined(isSelected)]}>
+			<View
+				style={[
+					styles.chip,
+					isTab ? styles.tab(isSelected, isNarrow) : styles.outlined(isSelected),
+				]}
+			>
 				{icon && <Icon icon={icon} size={16} color={color} />}
 				<Text variant="label" color={color} numberOfLines={1}>
 					{label}
@@ -55,6 +57,7 @@ interface ChipRowProps {
 
 /** A full-width row that scrolls sideways when its chips overflow. */
 export function ChipRow({ children, role }: ChipRowProps): ReactElement {
+	const isNarrow = useIsNarrowScreen();
 	return (
 		<View>
 			<ScrollView
@@ -62,7 +65,7 @@ export function ChipRow({ children, role }: ChipRowProps): ReactElement {
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
 			>
-				<View role={role} style={styles.row}>
+				<View role={role} style={styles.row(isNarrow)}>
 					{children}
 				</View>
 			</ScrollView>
@@ -70,12 +73,12 @@ export function ChipRow({ children, role }: ChipRowProps): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-	row: {
+const styles = StyleSheet.create((theme) => ({
+	row: (isNarrow: boolean) => ({
 		flexDirection: "row",
-		gap: theme.space(runtime.screen.width < NARROW_SCREEN_WIDTH ? 0.5 : 1),
+		gap: theme.space(isNarrow ? 0.5 : 1),
 		paddingHorizontal: SCREEN_MARGIN,
-	},
+	}),
 	target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
 	chip: {
 		flexDirection: "row",
@@ -83,8 +86,10 @@ const styles = StyleSheet.create((theme, runtime) => ({
 		gap: theme.space(0.75),
 		borderRadius: theme.radius.full,
 	},
-	tab: (isSelected: boolean) => ({
-		paddingHorizontal: theme.space(runtime.screen.width < NARROW_SCREEN_WIDTH ? 1 : 1.75),
+	tab: (isSelected: boolean, isNarrow: boolean) => ({
+		minWidth: 52,
+		justifyContent: "center",
+		paddingHorizontal: theme.space(isNarrow ? 1 : 1.75),
 		paddingVertical: theme.space(1),
 		backgroundColor: isSelected ? theme.colors.text : theme.colors.tonal,
 	}),

@@ -29,6 +29,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 	AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+	Toast.hide();
+}
+
 export function showUndoToast(message: string, onUndo: () => void): void {
 	showToast(message, { action: { label: i18n.t("actions.undo"), onPress: onUndo } });
 }

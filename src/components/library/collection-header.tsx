@@ -9,7 +9,8 @@ import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { useServices } from "~/state/services";
 import { playCollection, type TrackCollection } from "~/state/track-collection";
-import { NARROW_SCREEN_WIDTH, SCREEN_MARGIN } from "~/theme/themes";
+import { SCREEN_MARGIN } from "~/theme/themes";
+import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { ListSkeleton } from "../list-row";
 
 function useHeaderCoverSize(): number {
@@ -60,7 +61,7 @@ export function PlayButtons({
 }): ReactElement {
 	const { t } = useTranslation();
 	const services = useServices();
-	const isCompact = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+	const isCompact = useIsNarrowScreen();
 	return (
 		<View style={styles.buttons}>
 			<Button

@@ -1,14 +1,9 @@
 import { ArrowSwapVertical } from "iconsax-react-nativejs";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-	type SharedValue,
-	useAnimatedStyle,
-	useSharedValue,
-	withTiming,
-} from "react-native-reanimated";
+import Animated, { type SharedValue, useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { playHaptic } from "~/primitives/haptics";
 import { Icon } from "~/primitives/icon";
@@ -43,7 +38,7 @@ export function FastScroller({
 	const { paddingBottom } = useListPadding();
 	const [travel, setTravel] = useState(1);
 	const [dragFraction, setDragFraction] = useState<number | null>(null);
-	const startFraction = useSharedValue(0);
+	const startFraction = useRef(0);
 	const isVisible = isListScrolling || dragFraction !== null;
 	const [settledFraction, setSettledFraction] = useState(0);
 	useEffect(() => {
@@ -60,10 +55,10 @@ export function FastScroller({
 		.minDistance(0)
 		.onStart(() => {
 			playHaptic("selection");
-			startFraction.value = scrollFraction.value;
+			startFraction.current = scrollFraction.value;
 		})
 		.onUpdate(({ translationY }) => {
-			const fraction = clampFraction(startFraction.value + translationY / travel);
+			const fraction = clampFraction(startFraction.current + translationY / travel);
 			setDragFraction(fraction);
 			onScrollTo(fraction);
 		})

@@ -2,20 +2,25 @@ import { type ReactElement, useId, useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { getStationTile } from "~/core/radio/lettering-tile";
 import { useCoverColors } from "~/state/covers";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
 import { getScreenTint, pickAccentColor } from "~/theme/cover-colors";
 
-/** A glow from the top corner, in the color of `coverRef`, else of the current cover. */
+function useTintColors(coverRef: string | null | undefined): readonly string[] {
+	const { playback, radio } = useServices();
+	const currentCoverRef = useObservable(playback.nowPlaying, (nowPlaying) => nowPlaying?.coverRef);
+	const station = useObservable(radio.current, (current) => current?.station);
+	const coverColors = useCoverColors(coverRef ?? currentCoverRef ?? null);
+	return station && !coverRef ? getStationTile(station).colors : coverColors;
+}
+
+/** A glow from the top corner, in the color of `coverRef`, else of what is playing. */
 export function ScreenTint({ coverRef }: { coverRef?: string | null }): ReactElement {
 	const { theme } = useUnistyles();
 	const gradientId = useId();
-	const currentCoverRef = useObservable(
-		useServices().playback.nowPlaying,
-		(nowPlaying) => nowPlaying?.coverRef ?? null,
-	);
-	const coverColors = useCoverColors(coverRef ?? currentCoverRef);
+	const coverColors = useTintColors(coverRef);
 	const tint = useMemo(
 		() => getScreenTint(pickAccentColor(coverColors) ?? theme.colors.defaultTint, theme),
 		[coverColors, theme],

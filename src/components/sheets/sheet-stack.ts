@@ -2,6 +2,7 @@ import { atom, getDefaultStore } from "jotai";
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { createUuid } from "~/core/utilities/identifiers";
+import { hideToast } from "~/primitives/toast";
 
 export interface SheetOptions {
 	/** Called once, however the sheet closes. */
@@ -32,7 +33,9 @@ export function openSheet(
 ): void {
 	const id = createUuid();
 	const content = renderContent(() => closeSheet(id));
+	// Both would cover the sheet.
 	Keyboard.dismiss();
+	hideToast();
 	store.set(sheetsAtom, (sheets) => [
 		...sheets,
 		{ ...options, id, label, content, isClosing: false },

@@ -36,10 +36,10 @@ describe("without music", () => {
 	});
 
 	it("offers Retry when the database cannot be read", async () => {
-		jest.spyOn(services.database, "queryFirst").mockRejectedValue(new Error("disk I/O error"));
+		jest.spyOn(services.library, "countTracks").mockRejectedValue(new Error("disk I/O error"));
 		renderApp(services);
 		await screen.findByText("Something went wrong");
-		jest.mocked(services.database.queryFirst).mockRestore();
+		jest.mocked(services.library.countTracks).mockRestore();
 
 		await pressControl("Retry");
 

@@ -28,7 +28,7 @@ export function RootLayout(): ReactElement {
 	return (
 		<ThemeProvider value={navigationTheme}>
 			<StatusBar style={theme.isDark ? "light" : "dark"} />
-			<View aria-hidden={isSheetOpen} style={styles.screens}>
+			<View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
 				</Stack>
