@@ -1,0 +1,98 @@
+import type { Transaction } from "../database/database";
+import { createSortKey } from "../library/search-text";
+import type { BackupTrack } from "./backup-document";
+
+/**
+ * Equal for copies of one song. Without an artist and an album the title is often only a file
+ * name such as "track01", so the duration counts too.
+ */
+export function formatSongKeySql(table: string): string {
+	return `json_array(${table}.title_key, ${table}.artist_key, ${table}.album_title_key,
+		iif(${table}.artist_key || ${table}.album_title_key = '', round(${table}.duration_ms / 1000.0), 0))`;
+}
+
+export interface LibraryTrack {
+	trackId: number;
+	/** Null for a track that is missing from its source. */
+	songKey: string | null;
+}
+
+/** The columns of a LibraryTrack. */
+export const LIBRARY_TRACK_SQL = `tracks.id AS trackId,
+	iif(tracks.is_listed, ${formatSongKeySql("tracks")}, NULL) AS songKey`;
+
+const CREATE_ENTRIES_SQL = `
+CREATE TEMP TABLE backup_entries (
+	entry_index INTEGER PRIMARY KEY,
+	source_id TEXT, remote_id TEXT, title_key TEXT, artist_key TEXT, album_title_key TEXT,
+	duration_ms INTEGER, song_key TEXT, track_id INTEGER
+)`;
+
+const SAME_ID_SQL =
+	"tracks.source_id = entry.source_id AND tracks.remote_id = entry.remote_id AND entry.track_id IS NULL";
+
+/** A server that rebuilt its index can give an id to another song, so an id alone is no proof. */
+const MATCH_BY_ID_SQL = `
+UPDATE backup_entries AS entry SET track_id = tracks.id FROM tracks
+WHERE ${SAME_ID_SQL} AND tracks.title_key = entry.title_key
+	AND (abs(tracks.duration_ms - entry.duration_ms) <= 2000
+		OR ${formatSongKeySql("tracks")} = ${formatSongKeySql("entry")})`;
+
+/** Reads the library once, so that common titles such as "Intro" cost nothing extra. */
+const MATCH_BY_SONG_KEY_SQL = `
+UPDATE backup_entries AS entry SET song_key = ${formatSongKeySql("entry")} WHERE track_id IS NULL;
+CREATE INDEX temp.backup_entries_by_song ON backup_entries (song_key);
+WITH candidates AS MATERIALIZED (
+	SELECT entry_index, tracks.id, row_number() OVER (
+		PARTITION BY entry_index ORDER BY abs(tracks.duration_ms - entry.duration_ms) / 1000,
+			tracks.source_id != entry.source_id, tracks.id) AS rank
+	FROM tracks CROSS JOIN backup_entries AS entry ON song_key = ${formatSongKeySql("tracks")}
+	WHERE is_listed AND EXISTS (SELECT 1 FROM backup_entries WHERE track_id IS NULL)
+)
+UPDATE backup_entries AS entry SET track_id = candidates.id FROM candidates
+WHERE candidates.entry_index = entry.entry_index AND rank = 1`;
+
+/** The tags were edited on one phone, but the id and the exact duration still agree. */
+const MATCH_RETAGGED_SQL = `
+UPDATE backup_entries AS entry SET track_id = tracks.id FROM tracks
+WHERE ${SAME_ID_SQL} AND tracks.duration_ms = entry.duration_ms AND entry.duration_ms > 0
+	AND tracks.id NOT IN (SELECT track_id FROM backup_entries WHERE track_id IS NOT NULL)`;
+
+/** Returns the library's track for each index of `tracks` that has a match. */
+export async function matchTracks(
+	transaction: Transaction,
+	tracks: readonly BackupTrack[],
+): Promise<Map<number, LibraryTrack>> {
+	const entries = tracks.map((track) => [
+		track.sourceId,
+		track.remoteId,
+		createSortKey(track.title),
+		createSortKey(track.artist),
+		createSortKey(track.album),
+		track.durationMs,
+	]);
+	await transaction.executeScript(CREATE_ENTRIES_SQL);
+	await transaction.run(
+		`INSERT INTO backup_entries
+		SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, NULL, NULL
+		FROM json_each(?)`,
+		[JSON.stringify(entries)],
+	);
+	await transaction.executeScript(
+		`${MATCH_BY_ID_SQL}; ${MATCH_BY_SONG_KEY_SQL}; ${MATCH_RETAGGED_SQL}`,
+	);
+	const rows = await transaction.queryAll<LibraryTrack & { entryIndex: number }>(
+		`SELECT entry_index AS entryIndex, ${LIBRARY_TRACK_SQL}
+		FROM backup_entries CROSS JOIN tracks ON tracks.id = track_id`,
+	);
+	await transaction.executeScript("DROP TABLE temp.backup_entries");
+	return new Map(rows.map((row) => [row.entryIndex, row]));
+}
+
+/** Keeps the order of `trackIndexes`, without those that have no match. */
+export function selectMatches(
+	trackIndexes: readonly number[],
+	matches: ReadonlyMap<number, LibraryTrack>,
+): LibraryTrack[] {
+	return trackIndexes.flatMap((trackIndex) => matches.get(trackIndex) ?? []);
+}
