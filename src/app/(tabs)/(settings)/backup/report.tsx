@@ -1,0 +1,1 @@
+export { RestoreReportPage as default } from "~/pages/backup/restore-report-page";
