@@ -12,18 +12,26 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
-import { Icon } from "~/primitives/icon";
+import { BoldSearchGlyph } from "~/primitives/glyphs";
+import { Icon, type IconComponent } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { TAB_BAR_HEIGHT } from "~/state/layout";
 
-const TABS = [
+interface TabDefinition {
+	name: "library" | "search" | "radio" | "samples" | "settings";
+	icon: IconComponent;
+	/** Replaces the filled variant of `icon`. */
+	selectedIcon?: IconComponent;
+}
+
+const TABS: TabDefinition[] = [
 	{ name: "library", icon: MusicLibrary2 },
-	{ name: "search", icon: SearchNormal1 },
+	{ name: "search", icon: SearchNormal1, selectedIcon: BoldSearchGlyph },
 	{ name: "radio", icon: Radio },
 	{ name: "samples", icon: VideoVertical },
 	{ name: "settings", icon: Setting2 },
-] as const;
+];
 
 interface TabBarProps extends Pick<BottomTabBarProps, "state" | "navigation"> {
 	blurTarget: RefObject<View | null>;
@@ -42,7 +50,7 @@ export function TabBar({ state, navigation, blurTarget }: TabBarProps): ReactEle
 				intensity={70}
 			>
 				<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-					{TABS.map(({ name, icon }) => {
+					{TABS.map(({ name, icon, selectedIcon = icon }) => {
 						const route = state.routes.find((candidate) => candidate.name === `(${name})`);
 						if (!route) {
 							return null;
@@ -64,7 +72,12 @@ export function TabBar({ state, navigation, blurTarget }: TabBarProps): ReactEle
 								onPress={handlePress}
 								style={styles.tab}
 							>
-								<Icon icon={icon} size={24} color={color} isFilled={isSelected} />
+								<Icon
+									icon={isSelected ? selectedIcon : icon}
+									size={24}
+									color={color}
+									isFilled={isSelected}
+								/>
 								<Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
 									{t(`tabs.${name}`)}
 								</Text>
