@@ -22,7 +22,7 @@ export function AboutPage(): ReactElement {
 	return (
 		<ScrollScreen title={t("about.title")}>
 			<View style={styles.identity}>
-				<Image source={APP_ICON} alt="" style={APP_ICON_STYLE} />
+				<Image source={APP_ICON} accessibilityLabel={t("about.icon")} style={APP_ICON_STYLE} />
 				<View>
 					<Text variant="resourceTitle" isCentered>
 						{t("common:appName")}
