@@ -65,6 +65,8 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		// An app that is built with Xcode 27 must use the scene life cycle.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		[
 			"expo-splash-screen",
 			{

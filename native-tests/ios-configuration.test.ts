@@ -22,6 +22,12 @@ it("runs in the background only for audio", () => {
 	expect(readInfoPlist().UIBackgroundModes).toEqual(["audio"]);
 });
 
+it("uses the scene life cycle", () => {
+	expect(readInfoPlist()).toHaveProperty(
+		"UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication",
+	);
+});
+
 it("allows HTTP to every host", () => {
 	expect(readInfoPlist().NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: true });
 });

@@ -21,6 +21,7 @@ import { permissions } from "./permissions";
 import { DATABASE_DIRECTORY_PATH, FILES_DIRECTORY_URI } from "./private-directories";
 import { secureStore } from "./secure-store";
 import { openSqlDatabase } from "./sql-database";
+import { stationLogos } from "./station-logos";
 
 export async function createNativePlatform(): Promise<Platform> {
 	const configuration = createConfiguration();
@@ -48,6 +49,7 @@ export async function createNativePlatform(): Promise<Platform> {
 		networkMonitor,
 		appLifecycle,
 		permissions,
+		stationLogos,
 		oauthBrowser,
 	};
 }
