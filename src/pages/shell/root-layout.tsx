@@ -15,6 +15,13 @@ import { OverlayHost } from "~/components/sheets/overlay-host";
 import { sheetsAtom } from "~/components/sheets/sheet-stack";
 import { ErrorState } from "~/components/states/empty-state";
 
+/** Transparent, so that the tabs show behind the Player while it is dragged down. */
+const PLAYER_OPTIONS = {
+	presentation: "transparentModal",
+	animation: "slide_from_bottom",
+	contentStyle: { backgroundColor: "transparent" },
+} as const;
+
 export function RootLayout(): ReactElement {
 	const { theme } = useUnistyles();
 	const isSheetOpen = useAtomValue(sheetsAtom).some((sheet) => !sheet.isClosing);
@@ -31,6 +38,7 @@ export function RootLayout(): ReactElement {
 			<View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
+					<Stack.Screen name="player" options={PLAYER_OPTIONS} />
 				</Stack>
 			</View>
 			<OverlayHost />

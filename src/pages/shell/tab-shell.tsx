@@ -2,6 +2,7 @@ import { BlurTargetView } from "expo-blur";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { type ReactElement, useRef } from "react";
 import type { View } from "react-native";
+import { MiniPlayer } from "~/components/mini-player/mini-player";
 import { IsInTabShellContext } from "~/state/layout";
 import { TabBar } from "./tab-bar";
 
@@ -23,6 +24,7 @@ export function TabShell(): ReactElement {
 							navigation={navigation as BottomTabBarProps["navigation"]}
 							blurTarget={blurTarget}
 						/>
+						<MiniPlayer />
 					</>
 				)}
 			>

@@ -1,0 +1,38 @@
+import { expect, type Locator } from "@playwright/test";
+import type { AppDriver } from "./app-driver";
+
+export function getMiniPlayer(app: AppDriver): Locator {
+	return app.page.getByRole("toolbar", { name: "Now playing" });
+}
+
+export async function openPlayer(app: AppDriver): Promise<void> {
+	await app.page.getByRole("button", { name: /^Open player/ }).click();
+	await expect(app.getButton("Close player")).toBeVisible();
+}
+
+/** Queues the first search result of each title, and plays the first. */
+export async function playTitles(app: AppDriver, titles: string[]): Promise<void> {
+	await app.page.evaluate(async (queries) => {
+		const { search, playback } = window.tunebrook.services;
+		const results = await Promise.all(
+			queries.map((query) => search.search(query, { isOfflineOnly: false })),
+		);
+		const tracks = results.flatMap((result) => result.tracks.slice(0, 1));
+		playback.playTracks(
+			tracks.map(({ id }) => id),
+			{ context: { kind: "album", name: tracks[0]?.album ?? undefined } },
+		);
+	}, titles);
+}
+
+/** Pauses at `positionMs`, so that a short track does not end during a slow step. */
+export function pauseAt(app: AppDriver, positionMs: number): Promise<void> {
+	return app.page.evaluate((targetMs) => {
+		window.tunebrook.services.playback.pause();
+		window.tunebrook.services.playback.seek(targetMs);
+	}, positionMs);
+}
+
+export function readPositionMs(app: AppDriver): Promise<number> {
+	return app.page.evaluate(() => window.tunebrook.services.playback.positionMs.get());
+}

@@ -1,0 +1,30 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet } from "react-native";
+import { useUnistyles } from "react-native-unistyles";
+import type { Track } from "~/core/models/track";
+import { useCoverColors } from "~/state/covers";
+import { getCoverGradient, getFallbackGradient } from "~/theme/cover-colors";
+
+/** Fills its parent with a gradient on which the `onCover` colors are legible. */
+export function CoverBackdrop({ colors }: { colors: readonly string[] }): ReactElement {
+	const { theme } = useUnistyles();
+	const gradient = useMemo(() => getCoverGradient(colors), [colors]);
+	return (
+		<LinearGradient
+			colors={[...gradient, theme.colors.coverBackground]}
+			locations={[0, 0.6, 1]}
+			style={StyleSheet.absoluteFill}
+		/>
+	);
+}
+
+export function TrackBackdrop({ track }: { track: Track }): ReactElement {
+	const coverColors = useCoverColors(track.coverRef);
+	const fallbackKey = track.albumKey ?? track.title;
+	return (
+		<CoverBackdrop
+			colors={track.coverRef === null ? getFallbackGradient(fallbackKey) : coverColors}
+		/>
+	);
+}

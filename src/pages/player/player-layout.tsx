@@ -1,0 +1,73 @@
+import { ArrowDown2 } from "iconsax-react-nativejs";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { NowPlayingArtwork } from "~/components/player/now-playing-artwork";
+import { SquareSlot } from "~/components/player/square-slot";
+import { goBack } from "~/components/screen/navigation";
+import { IconButton } from "~/primitives/icon-button";
+import { Text } from "~/primitives/text";
+import { TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { useIsShortWindow } from "~/theme/use-is-short-window";
+
+interface PlayerLayoutProps {
+	caption: string;
+	backdrop: ReactNode;
+	menuButton?: ReactNode;
+	/** The rows under the artwork, which shrinks to leave them room. */
+	children: ReactNode;
+}
+
+export function PlayerLayout({
+	caption,
+	backdrop,
+	menuButton,
+	children,
+}: PlayerLayoutProps): ReactElement {
+	const { t } = useTranslation("player");
+	const insets = useSafeAreaInsets();
+	const isShortWindow = useIsShortWindow();
+	return (
+		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+			{backdrop}
+			<View style={styles.header(isShortWindow)}>
+				<IconButton icon={ArrowDown2} color="onCover" label={t("close")} onPress={goBack} />
+				<Text
+					variant="label"
+					color="onCoverSecondary"
+					numberOfLines={1}
+					isCentered
+					style={styles.caption}
+				>
+					{caption}
+				</Text>
+				<View style={styles.menu}>{menuButton}</View>
+			</View>
+			<View style={styles.body(isShortWindow)}>
+				<SquareSlot>{(size) => <NowPlayingArtwork size={size} hasShadow />}</SquareSlot>
+				<View style={styles.controls(isShortWindow)}>{children}</View>
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	screen: { flex: 1, backgroundColor: theme.colors.coverBackground },
+	header: (isShortWindow: boolean) => ({
+		minHeight: isShortWindow ? 48 : 56,
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: theme.space(1.5),
+	}),
+	caption: { flex: 1 },
+	menu: { width: TOUCH_TARGET_SIZE },
+	body: (isShortWindow: boolean) => ({
+		flex: 1,
+		gap: theme.space(isShortWindow ? 1.5 : 2),
+		paddingHorizontal: theme.space(3),
+		paddingBottom: theme.space(isShortWindow ? 0.5 : 2),
+	}),
+	controls: (isShortWindow: boolean) => ({ gap: theme.space(isShortWindow ? 0.5 : 2.5) }),
+}));
