@@ -1,4 +1,5 @@
 import { getRandomValues } from "expo-crypto";
+import { ServerBilling } from "~/core/account/server-billing";
 import type { Platform } from "~/core/platform";
 import { DeviceStorage } from "../../modules/device-storage";
 import { FallbackDecoder } from "../../modules/fallback-decoder";
@@ -18,7 +19,7 @@ import { NativeMusicStorage } from "./music-storage/music-storage";
 import { networkMonitor } from "./network-monitor";
 import { oauthBrowser } from "./oauth-browser";
 import { permissions } from "./permissions";
-import { DATABASE_DIRECTORY_PATH, FILES_DIRECTORY_URI } from "./private-directories";
+import { DATABASE_DIRECTORY_URI, FILES_DIRECTORY_URI } from "./private-directories";
 import { secureStore } from "./secure-store";
 import { openSqlDatabase } from "./sql-database";
 import { stationLogos } from "./station-logos";
@@ -33,7 +34,7 @@ export async function createNativePlatform(): Promise<Platform> {
 			: new AndroidDirectoryAccess();
 	return {
 		configuration,
-		sqlDatabase: await openSqlDatabase(DATABASE_DIRECTORY_PATH),
+		sqlDatabase: await openSqlDatabase(DATABASE_DIRECTORY_URI),
 		keyValueStore,
 		secureStore,
 		fileSystem,
@@ -51,5 +52,6 @@ export async function createNativePlatform(): Promise<Platform> {
 		permissions,
 		stationLogos,
 		oauthBrowser,
+		createBilling: (accountApi) => new ServerBilling(accountApi),
 	};
 }

@@ -1,8 +1,8 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import type { SqlDatabase } from "~/core/platform/sql-database";
 
-export async function openSqlDatabase(directoryPath?: string): Promise<SqlDatabase> {
-	const database = await openDatabaseAsync("library.db", {}, directoryPath);
+export async function openSqlDatabase(directoryUri?: string): Promise<SqlDatabase> {
+	const database = await openDatabaseAsync("library.db", {}, directoryUri);
 	await database.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL");
 	return {
 		executeScript: (sql) => database.execAsync(sql),
