@@ -1,4 +1,7 @@
 import { readFile } from "node:fs/promises";
+import type { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
+import type { AxiosResponse } from "axios";
 import { parseBuffer } from "music-metadata";
 import type {
 	AudioPlayer,
@@ -7,6 +10,7 @@ import type {
 	AudioSource,
 } from "~/core/platform/audio-engine";
 import type { NetworkMonitor } from "~/core/platform/device";
+import { createNodeHttpClient } from "./create-node-http-client";
 
 interface ReceivedContent {
 	bytes: Uint8Array;
@@ -18,10 +22,9 @@ interface ReceivedContent {
 const UNDECODABLE_PATTERN = /ASF|AIFF|ALAC/i;
 
 /** Keeps the bytes that arrive before a connection reset. */
-async function readUntilClosed(response: Response): Promise<Uint8Array> {
+async function readUntilClosed(body: Readable): Promise<Uint8Array> {
 	const chunks: Uint8Array[] = [];
-	const collector = new WritableStream<Uint8Array>({ write: (chunk) => void chunks.push(chunk) });
-	await response.body?.pipeTo(collector).catch(() => undefined);
+	await finished(body.on("data", (chunk) => chunks.push(chunk))).catch(() => undefined);
 	return Buffer.concat(chunks);
 }
 
@@ -141,25 +144,23 @@ export class FakeAudioPlayer implements AudioPlayer {
 		}
 	}
 
-	private async sendRequest(): Promise<Response> {
-		if ((await this.networkMonitor.getNetworkType()) === "none") {
-			throw new Error("The network type is none.");
-		}
+	/** Under jest-expo the global fetch is a stub, so screen tests need Node's own HTTP client. */
+	private sendRequest(): Promise<AxiosResponse<Readable>> {
 		const { url, headers } = this.source;
-		const response = await fetch(url, { headers, signal: this.connection.signal });
-		if (!response.ok) {
-			throw new Error(`The content request returned status ${response.status}.`);
-		}
-		return response;
+		return createNodeHttpClient(this.networkMonitor).get(url, {
+			headers,
+			responseType: "stream",
+			signal: this.connection.signal,
+		});
 	}
 
 	private async receiveLiveStream(): Promise<void> {
 		const response = await this.sendRequest();
-		if (!/audio|ogg|mpegurl|octet-stream/i.test(response.headers.get("content-type") ?? "")) {
+		if (!/audio|ogg|mpegurl|octet-stream/i.test(String(response.headers["content-type"]))) {
 			throw new Error("The live stream's content type is not audio.");
 		}
 		this.reportLoaded();
-		await response.body?.pipeTo(new WritableStream());
+		await finished(response.data.resume());
 		this.finish("ended");
 	}
 
@@ -169,8 +170,8 @@ export class FakeAudioPlayer implements AudioPlayer {
 			return { bytes, declaredSizeBytes: bytes.length };
 		}
 		const response = await this.sendRequest();
-		const declaredSizeBytes = Number(response.headers.get("content-length")) || null;
-		return { bytes: await readUntilClosed(response), declaredSizeBytes };
+		const declaredSizeBytes = Number(response.headers["content-length"]) || null;
+		return { bytes: await readUntilClosed(response.data), declaredSizeBytes };
 	}
 
 	private async measureContent({ bytes, declaredSizeBytes }: ReceivedContent): Promise<void> {
