@@ -1,22 +1,16 @@
-import { type ChildProcess, execFile, spawn } from "node:child_process";
-import { once } from "node:events";
+import { execFile, spawn } from "node:child_process";
 import { writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { promisify } from "node:util";
-import { listenOnLoopback, type RunningServer } from "@dev/servers/listen";
+import type { RunningServer } from "@dev/servers/listen";
 import { waitUntil } from "@dev/testing/wait-until";
+import { findUnusedUrl, stopProcess } from "./server-process";
 
 export interface SupysonicOptions {
 	/** Holds the configuration, the database and the caches. */
 	dataDirectory: string;
 	musicDirectories: string[];
 	login: { username: string; password: string };
-}
-
-async function findUnusedUrl(): Promise<string> {
-	const server = await listenOnLoopback(() => undefined);
-	await server.close();
-	return server.url;
 }
 
 function formatConfiguration(dataDirectory: string): string {
@@ -29,13 +23,6 @@ socket = ${join(dataDirectory, "daemon.sock")}
 [transcoding]
 transcoder = ffmpeg -v error -i %srcpath -vn -b:a %outratek -f %outfmt -
 `;
-}
-
-async function stopProcess(child: ChildProcess): Promise<void> {
-	if (child.exitCode === null) {
-		child.kill();
-		await once(child, "exit");
-	}
 }
 
 /** Indexes the music directories, and serves them on loopback with the installed Supysonic. */

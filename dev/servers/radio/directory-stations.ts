@@ -27,6 +27,10 @@ export function createDirectoryStations(radio: FakeRadio): ApiSchemas["StationDt
 			streamUrl: `${radio.url}/playlists/midnight.pls`,
 		}),
 		createStation("unavailable", "Silent Jazz FM", { country: "ZZ", category: "other" }),
-		createStation("cyrillic", "Джаз Хвиля Jazz", { country: "UA", category: "culture" }),
+		createStation("cyrillic", "Джаз Хвиля Jazz", {
+			country: "UA",
+			category: "culture",
+			streamUrl: radio.getStreamUrl("endless.m3u"),
+		}),
 	];
 }

@@ -102,7 +102,7 @@ export class FakeRadio {
 			.reduce((sum, item) => sum + item.durationMs, 0);
 		const connectedAt = performance.now();
 		let sentMs = startMs;
-		while (this.listeners.has(response)) {
+		while (!response.destroyed) {
 			const heardMs = startMs + Math.floor(performance.now() - connectedAt);
 			const audio = readAudio(program, sentMs, heardMs + BURST_DURATION_MS);
 			sentMs = heardMs + BURST_DURATION_MS;

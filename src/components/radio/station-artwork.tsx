@@ -28,7 +28,8 @@ export function StationArtwork({
 }: StationArtworkProps): ReactElement {
 	const [failedSources, setFailedSources] = useState<readonly (string | number)[]>([]);
 	const [loadedSource, setLoadedSource] = useState<string | number | null>(null);
-	const logo = STATION_LOGOS.get(station.id) ?? parseHttpUrl(station.logoUrl ?? "")?.href;
+	const logoUrl = parseHttpUrl(station.logoUrl ?? "")?.href;
+	const logo = STATION_LOGOS.get(station.id) ?? logoUrl;
 	const source = [coverUrl, logo].find((entry) => entry && !failedSources.includes(entry));
 	return (
 		<CoverFrame size={size} hasShadow={hasShadow}>
@@ -38,11 +39,14 @@ export function StationArtwork({
 					source={source}
 					recyclingKey={station.id}
 					accessibilityLabel=""
-					contentFit="contain"
+					contentFit={source === logoUrl ? "contain" : "cover"}
 					transition={FADE_DURATION_MS}
 					onLoad={() => setLoadedSource(source)}
 					onError={() => setFailedSources((sources) => [...sources, source])}
-					style={[NativeStyleSheet.absoluteFill, source === loadedSource && OPAQUE_BACKGROUND]}
+					style={[
+						NativeStyleSheet.absoluteFill,
+						source === logoUrl && source === loadedSource && OPAQUE_BACKGROUND,
+					]}
 				/>
 			)}
 		</CoverFrame>

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import type { Station } from "~/core/radio/station";
 import { joinDetails } from "~/state/format";
 import { getCountryName, useStationPlayback } from "~/state/radio";
 import { ListRow } from "../list-row";
-import { createStationLabel, StationActivityBadge } from "./station-activity";
+import { createStationLabel, StationActivityIcon } from "./station-activity";
 import { StationArtwork } from "./station-artwork";
 
 interface StationRowProps {
@@ -29,12 +28,13 @@ export function StationRow({ station, stations, trailing }: StationRowProps): Re
 			subtitle={subtitle}
 			subtitleColor={problem ? "error" : undefined}
 			isActive={current !== null && !problem}
-			leading={
-				<View>
-					<StationArtwork station={station} />
-					<StationActivityBadge current={current} />
-				</View>
+			subtitleIcon={
+				current &&
+				current.status !== "paused" && (
+					<StationActivityIcon isBuffering={current.status === "buffering"} />
+				)
 			}
+			leading={<StationArtwork station={station} />}
 			trailing={trailing}
 			onPress={togglePlayback}
 		/>

@@ -1,4 +1,4 @@
-import type { AxiosInstance } from "axios";
+import type { Platform } from "../platform";
 import { throwIfCancelled } from "../utilities/async";
 import { getExtension } from "../utilities/paths";
 import { parseHttpUrl } from "./http-url";
@@ -13,9 +13,11 @@ const PLAYLIST_TIMEOUT_MS = 10_000;
 
 type PlaylistResponse = { kind: "playlist"; text: string } | { kind: "stream" | "failed" };
 
+type HttpPlatform = Pick<Platform, "httpClient" | "clock">;
+
 /** Some servers answer a playlist's address with the endless stream, which axios would buffer. */
 async function fetchPlaylist(
-	httpClient: AxiosInstance,
+	{ httpClient, clock }: HttpPlatform,
 	url: string,
 	signal: AbortSignal,
 ): Promise<PlaylistResponse> {
@@ -23,25 +25,29 @@ async function fetchPlaylist(
 	const request = new AbortController();
 	const abortRequest = (): void => request.abort();
 	signal.addEventListener("abort", abortRequest);
+	// On iOS the timeout of axios covers only idle time, so a slow stream would outlast it.
+	const cancelTimer = clock.setTimer(abortRequest, PLAYLIST_TIMEOUT_MS);
+	let isTooLarge = false;
 	try {
-		const { data } = await httpClient.get<string>(url, {
-			responseType: "text",
-			timeout: PLAYLIST_TIMEOUT_MS,
+		const { data } = await httpClient.get<ArrayBuffer>(url, {
+			// With "text", iOS reports no progress for bytes that it cannot decode.
+			responseType: "arraybuffer",
 			signal: request.signal,
 			// The XMLHttpRequest adapter ignores maxContentLength.
 			onDownloadProgress: ({ loaded }) => {
 				if (loaded > MAX_PLAYLIST_BYTES) {
+					isTooLarge = true;
 					abortRequest();
 				}
 			},
 		});
-		return data.length > MAX_PLAYLIST_BYTES || isHlsPlaylist(data)
-			? { kind: "stream" }
-			: { kind: "playlist", text: data };
+		const text = new TextDecoder().decode(data);
+		return isTooLarge || isHlsPlaylist(text) ? { kind: "stream" } : { kind: "playlist", text };
 	} catch {
 		throwIfCancelled(signal);
-		return { kind: request.signal.aborted ? "stream" : "failed" };
+		return { kind: isTooLarge ? "stream" : "failed" };
 	} finally {
+		cancelTimer();
 		signal.removeEventListener("abort", abortRequest);
 	}
 }
@@ -51,7 +57,7 @@ async function fetchPlaylist(
  * playlist is empty or cannot be read. It rejects only with CancelledError.
  */
 export async function resolveStreamUrls(
-	httpClient: AxiosInstance,
+	platform: HttpPlatform,
 	stationUrl: string,
 	signal: AbortSignal,
 	depth = 0,
@@ -66,14 +72,14 @@ export async function resolveStreamUrls(
 	if (depth === MAX_PLAYLIST_DEPTH) {
 		return [];
 	}
-	const response = await fetchPlaylist(httpClient, url.href, signal);
+	const response = await fetchPlaylist(platform, url.href, signal);
 	if (response.kind !== "playlist") {
 		return response.kind === "stream" ? [url.href] : [];
 	}
 	const streamUrls = await Promise.all(
 		parseStationPlaylist(response.text, url.href)
 			.slice(0, MAX_MIRROR_COUNT)
-			.map((entryUrl) => resolveStreamUrls(httpClient, entryUrl, signal, depth + 1)),
+			.map((entryUrl) => resolveStreamUrls(platform, entryUrl, signal, depth + 1)),
 	);
 	return streamUrls.flat().slice(0, MAX_MIRROR_COUNT);
 }

@@ -66,7 +66,7 @@ export class StationConnection {
 
 	/** Returns how long the stream played, or null when no address loaded. */
 	private async playFirstWorkingMirror(stationUrl: string): Promise<number | null> {
-		const urls = await resolveStreamUrls(this.dependencies.httpClient, stationUrl, this.signal);
+		const urls = await resolveStreamUrls(this.dependencies, stationUrl, this.signal);
 		for (const url of urls) {
 			throwIfCancelled(this.signal);
 			const playedMs = await this.playUntilDropped(url);

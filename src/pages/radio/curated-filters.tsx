@@ -8,7 +8,7 @@ import { Chip, ChipRow } from "~/primitives/chip";
 import { getCountryName } from "~/state/radio";
 import { useServices } from "~/state/services";
 
-interface CuratedFiltersProps {
+export interface CuratedFiltersProps {
 	filter: StationFilter;
 	onChange: (filter: StationFilter) => void;
 }

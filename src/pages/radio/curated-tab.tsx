@@ -1,30 +1,25 @@
 import { FlashList } from "@shopify/flash-list";
 import { Radio } from "iconsax-react-nativejs";
-import { atom, useAtom } from "jotai";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { StationTile } from "~/components/radio/station-tile";
 import { EmptyState } from "~/components/states/empty-state";
-import type { StationFilter } from "~/core/radio/curated-stations";
 import { useListPadding } from "~/state/layout";
 import { getCountryName } from "~/state/radio";
 import { useServices } from "~/state/services";
 import { SCREEN_MARGIN } from "~/theme/themes";
-import { CuratedFilters } from "./curated-filters";
+import { CuratedFilters, type CuratedFiltersProps } from "./curated-filters";
 import { RadioOfflineBanner } from "./radio-offline-banner";
 
 const MIN_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 130;
 const COLUMN_GAP = 12;
 
-/** Outlives the tab, so the filter survives a visit to Favorites or Search. */
-const filterAtom = atom<StationFilter>({ category: "music", country: null });
-
-export function CuratedTab(): ReactElement {
+export function CuratedTab({ filter, onChange }: CuratedFiltersProps): ReactElement {
 	const { t } = useTranslation("radio");
 	const { radio } = useServices();
-	const [filter, setFilter] = useAtom(filterAtom);
 	const stations = useMemo(() => radio.listCurated(filter), [radio, filter]);
 	const listPadding = useListPadding();
 	const { width } = useWindowDimensions();
@@ -33,9 +28,7 @@ export function CuratedTab(): ReactElement {
 	const tileSize = (width - 2 * listMargin) / columnCount - COLUMN_GAP;
 	return (
 		<>
-			<View style={{ paddingBottom: 4 }}>
-				<CuratedFilters filter={filter} onChange={setFilter} />
-			</View>
+			<CuratedFilters filter={filter} onChange={onChange} />
 			<RadioOfflineBanner />
 			{stations.length === 0 ? (
 				<EmptyState
@@ -44,7 +37,7 @@ export function CuratedTab(): ReactElement {
 					message={t("curated.empty.message", { country: getCountryName(filter.country ?? "") })}
 					action={{
 						label: t("curated.empty.action"),
-						onPress: () => setFilter({ ...filter, category: null }),
+						onPress: () => onChange({ ...filter, category: null }),
 					}}
 				/>
 			) : (
@@ -55,7 +48,7 @@ export function CuratedTab(): ReactElement {
 					numColumns={columnCount}
 					keyExtractor={(station) => station.id}
 					renderItem={({ item }) => (
-						<View style={{ alignItems: "center", paddingBottom: SCREEN_MARGIN }}>
+						<View style={styles.cell}>
 							<StationTile station={item} stations={stations} size={tileSize} />
 						</View>
 					)}
@@ -65,3 +58,7 @@ export function CuratedTab(): ReactElement {
 		</>
 	);
 }
+
+const styles = StyleSheet.create((theme) => ({
+	cell: { alignItems: "center", paddingTop: theme.space(0.5), paddingBottom: theme.space(1.5) },
+}));

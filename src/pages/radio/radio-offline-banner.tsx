@@ -16,5 +16,9 @@ export function RadioOfflineBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	banner: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: theme.space(1.5) },
+	banner: {
+		paddingHorizontal: SCREEN_MARGIN,
+		paddingTop: theme.space(0.5),
+		paddingBottom: theme.space(1),
+	},
 }));

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
+import type { StationFilter } from "~/core/radio/curated-stations";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { CuratedTab } from "./curated-tab";
 import { FavoritesTab } from "./favorites-tab";
@@ -13,6 +14,8 @@ export function RadioPage(): ReactElement {
 	const { t } = useTranslation("radio");
 	const params = useLocalSearchParams<{ tab?: string }>();
 	const selectedTab = RADIO_TABS.find((tab) => tab === params.tab) ?? "curated";
+	const [filter, setFilter] = useState<StationFilter>({ category: "music" });
+	const [searchText, setSearchText] = useState("");
 	return (
 		<Screen header="large" title={t("title")}>
 			<ChipRow role="tablist">
@@ -25,9 +28,9 @@ export function RadioPage(): ReactElement {
 					/>
 				))}
 			</ChipRow>
-			{selectedTab === "curated" && <CuratedTab />}
+			{selectedTab === "curated" && <CuratedTab filter={filter} onChange={setFilter} />}
 			{selectedTab === "favorites" && <FavoritesTab />}
-			{selectedTab === "search" && <SearchTab />}
+			{selectedTab === "search" && <SearchTab text={searchText} onChangeText={setSearchText} />}
 		</Screen>
 	);
 }

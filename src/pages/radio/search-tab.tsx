@@ -1,7 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { useQuery } from "@tanstack/react-query";
 import { Global, SearchStatus } from "iconsax-react-nativejs";
-import { atom, useAtom } from "jotai";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -21,12 +20,13 @@ import { useServices } from "~/state/services";
 const DEBOUNCE_MS = 350;
 const RESULT_STALE_TIME_MS = 5 * 60_000;
 
-/** Outlives the tab, so the text survives a visit to Favorites. */
-const searchTextAtom = atom("");
+interface SearchTabProps {
+	text: string;
+	onChangeText: (text: string) => void;
+}
 
-export function SearchTab(): ReactElement {
+export function SearchTab({ text, onChangeText }: SearchTabProps): ReactElement {
 	const { t } = useTranslation("radio");
-	const [text, setText] = useAtom(searchTextAtom);
 	const [query] = useDebounce(text.trim(), DEBOUNCE_MS);
 	const isOnline = useIsOnline();
 	return (
@@ -35,7 +35,7 @@ export function SearchTab(): ReactElement {
 				<SearchField
 					label={t("search.field")}
 					value={text}
-					onChangeText={setText}
+					onChangeText={onChangeText}
 					maxLength={MAX_STATION_QUERY_LENGTH}
 				/>
 			</View>
