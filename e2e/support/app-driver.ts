@@ -8,8 +8,17 @@ const LAUNCH_TIMEOUT_MS = 120_000;
 export class AppDriver {
 	constructor(readonly page: Page) {}
 
-	/** Loads the page anew, as a launch after a kill does. Stored data stays. */
+	/** Loads the page anew, as a launch after a kill does, and skips the onboarding. */
 	async launch(path = "/"): Promise<void> {
+		await this.launchUnprepared(path);
+		await this.page.evaluate(() => {
+			const { settings } = window.tunebrook.services;
+			settings.set({ ...settings.get(), hasCompletedOnboarding: true });
+		});
+	}
+
+	/** Loads the page with only the data that the test has stored so far. */
+	async launchUnprepared(path = "/"): Promise<void> {
 		await this.page.goto(path, { timeout: LAUNCH_TIMEOUT_MS });
 		await this.page.waitForFunction(() => window.tunebrook !== undefined, null, {
 			timeout: LAUNCH_TIMEOUT_MS,

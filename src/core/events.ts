@@ -1,7 +1,8 @@
 import type { Emitter } from "mitt";
 
 /** A kind of stored data. "tracks" includes albums and artists. */
-export type DataTopic = "tracks" | "playlists" | "history" | "lyrics" | "downloads" | "stations";
+export type DataTopic =
+	"tracks" | "playlists" | "history" | "lyrics" | "downloads" | "stations" | "scanDirectories";
 
 export type CoreEventMap = {
 	/** Emitted after the change is committed. */

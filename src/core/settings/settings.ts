@@ -25,6 +25,7 @@ export const settingsSchema = z.object({
 	downloadWifiOnly: z.boolean().catch(true),
 	downloadQuality: z.enum(DOWNLOAD_QUALITIES).catch("original"),
 	cacheLimitMegabytes: z.literal(CACHE_LIMITS_MEGABYTES).catch(500),
+	hasCompletedOnboarding: z.boolean().catch(false),
 	miniPlayerEdge: z.enum(["top", "bottom"]).catch("bottom"),
 });
 

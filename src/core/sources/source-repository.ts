@@ -33,7 +33,7 @@ export async function upsertSource(
 ): Promise<void> {
 	await executor.run(
 		`INSERT INTO sources (id, provider, display_name, base_url, username) VALUES (?1, ?2, ?3, ?4, ?5)
-		ON CONFLICT DO UPDATE SET display_name = ?3, base_url = ?4, username = ?5, status = 'connected'`,
+		ON CONFLICT DO UPDATE SET base_url = ?4, username = ?5, status = 'connected'`,
 		[
 			sourceId,
 			connection.provider,

@@ -84,6 +84,14 @@ export class SourceService {
 		await platform.secureStore.remove(getCredentialKey(sourceId));
 	}
 
+	async rename(sourceId: string, displayName: string): Promise<void> {
+		await this.dependencies.database.run("UPDATE sources SET display_name = ? WHERE id = ?", [
+			displayName,
+			sourceId,
+		]);
+		this.publishChanges(sourceId, { displayName });
+	}
+
 	countDownloads(sourceId: string): Promise<number> {
 		return queryCount(
 			this.dependencies.database,
@@ -102,10 +110,12 @@ export class SourceService {
 	}
 
 	/** Replaces all choices for the source. They take effect with the next scan. */
-	saveScanDirectories(sourceId: string, directories: ScanDirectory[]): Promise<void> {
-		return this.dependencies.database.runTransaction((transaction) =>
+	async saveScanDirectories(sourceId: string, directories: ScanDirectory[]): Promise<void> {
+		const { database, events } = this.dependencies;
+		await database.runTransaction((transaction) =>
 			replaceScanDirectories(transaction, sourceId, directories),
 		);
+		events.emit("dataChanged", "scanDirectories");
 	}
 
 	getClient(sourceId: string): SourceClient {

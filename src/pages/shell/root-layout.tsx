@@ -14,6 +14,8 @@ import { Screen } from "~/components/screen/screen";
 import { OverlayHost } from "~/components/sheets/overlay-host";
 import { sheetsAtom } from "~/components/sheets/sheet-stack";
 import { ErrorState } from "~/components/states/empty-state";
+import { useSetting } from "~/state/device";
+import { Onboarding } from "../onboarding/onboarding";
 
 /** Transparent, so that the tabs show behind the Player while it is dragged down. */
 const PLAYER_OPTIONS = {
@@ -25,6 +27,7 @@ const PLAYER_OPTIONS = {
 export function RootLayout(): ReactElement {
 	const { theme } = useUnistyles();
 	const isSheetOpen = useAtomValue(sheetsAtom).some((sheet) => !sheet.isClosing);
+	const isOnboarding = !useSetting("hasCompletedOnboarding");
 	const { background } = theme.colors;
 	const navigationTheme = useMemo(() => {
 		const baseTheme = theme.isDark ? DarkTheme : DefaultTheme;
@@ -35,12 +38,13 @@ export function RootLayout(): ReactElement {
 	return (
 		<ThemeProvider value={navigationTheme}>
 			<StatusBar style={theme.isDark ? "light" : "dark"} />
-			<View collapsable={false} aria-hidden={isSheetOpen} style={styles.screens}>
+			<View collapsable={false} aria-hidden={isSheetOpen || isOnboarding} style={styles.screens}>
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="player" options={PLAYER_OPTIONS} />
 				</Stack>
 			</View>
+			{isOnboarding && <Onboarding />}
 			<OverlayHost />
 		</ThemeProvider>
 	);

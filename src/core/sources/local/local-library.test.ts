@@ -68,3 +68,9 @@ test("a file added later appears on a foreground without a manual rescan", async
 	getDevice().appLifecycle.enterForeground();
 	expect(await waitForTitles(2)).toEqual(["First", "Second"]);
 });
+
+test("a picked directory with the default directory's name gets a name of its own", async () => {
+	const { localLibrary } = await launchWithFile("Card/Music/Picked.mp3");
+	getDevice().musicStorage.pickedLocation = "Card/Music";
+	expect(await localLibrary.pickDirectory()).toMatchObject({ path: "Music (2)" });
+});

@@ -17,6 +17,16 @@ export function createPickedDirectories(store: KeyValueStore): ObservableValue<S
 	return createStoredValue(store, "pickedDirectories", pickedDirectoriesSchema, []);
 }
 
+/** A top directory's name starts its tracks' paths, so "Music" on an SD card needs its own. */
+function createUniqueName(name: string, knownDirectories: StorageDirectory[]): string {
+	const knownNames = new Set(knownDirectories.map((directory) => directory.name));
+	let uniqueName = name;
+	for (let suffix = 2; knownNames.has(uniqueName); suffix++) {
+		uniqueName = `${name} (${suffix})`;
+	}
+	return uniqueName;
+}
+
 interface LocalLibraryDependencies {
 	platform: Pick<Platform, "permissions" | "musicStorage">;
 	sources: SourceService;
@@ -71,10 +81,12 @@ export class LocalLibrary {
 		}
 		const defaultDirectories = await platform.musicStorage.listDefaultDirectories();
 		const knownDirectories = [...defaultDirectories, ...pickedDirectories.get()];
-		if (!knownDirectories.some((known) => known.location === picked.location)) {
-			pickedDirectories.set([...pickedDirectories.get(), picked]);
+		let root = knownDirectories.find((known) => known.location === picked.location);
+		if (!root) {
+			root = { ...picked, name: createUniqueName(picked.name, knownDirectories) };
+			pickedDirectories.set([...pickedDirectories.get(), root]);
 		}
-		const directory = convertStorageDirectory(picked);
+		const directory = convertStorageDirectory(root);
 		await this.includeDirectories([directory]);
 		return directory;
 	}

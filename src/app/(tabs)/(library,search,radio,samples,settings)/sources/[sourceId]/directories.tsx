@@ -1,0 +1,1 @@
+export { DirectoriesPage as default } from "~/pages/sources/directories/directories-page";

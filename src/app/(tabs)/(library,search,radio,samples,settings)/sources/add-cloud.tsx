@@ -1,0 +1,1 @@
+export { AddCloudPage as default } from "~/pages/sources/add/add-cloud-page";

@@ -1,0 +1,1 @@
+export { AddServerPage as default } from "~/pages/sources/add/add-server-page";

@@ -1,0 +1,40 @@
+import type { Href } from "expo-router";
+import { Cloud, Driver } from "iconsax-react-nativejs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { Pressable } from "~/primitives/pressable";
+import { Text } from "~/primitives/text";
+import { Card, IconTile } from "../card";
+
+const CHOICES = [
+	{ kind: "cloud", icon: Cloud, href: "/sources/add-cloud" },
+	{ kind: "server", icon: Driver, href: "/sources/add-server" },
+] as const;
+
+export function AddSourceCards({ onOpen }: { onOpen: (href: Href) => void }): ReactElement {
+	const { t } = useTranslation("sources");
+	return (
+		<View style={styles.row}>
+			{CHOICES.map(({ kind, icon, href }) => (
+				<Pressable key={kind} onPress={() => onOpen(href)} style={styles.choice}>
+					<Card isPadded style={styles.card}>
+						<IconTile icon={icon} />
+						<View style={styles.texts}>
+							<Text variant="rowTitle">{t(`add.${kind}`)}</Text>
+							<Text variant="secondary">{t(`add.${kind}Providers`)}</Text>
+						</View>
+					</Card>
+				</Pressable>
+			))}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	row: { flexDirection: "row", gap: theme.space(1.5) },
+	choice: { flex: 1 },
+	card: { flexGrow: 1 },
+	texts: { gap: theme.space(0.5) },
+}));
