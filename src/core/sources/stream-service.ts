@@ -3,15 +3,17 @@ import { LOCAL_SOURCE_ID } from "../models/source";
 import type { TrackLocator } from "../models/track";
 import type { Platform } from "../platform";
 import type { ByteRange } from "../platform/file-system";
+import { CancelledError } from "../utilities/async";
 import type { RandomAccessFile } from "../utilities/random-access-file";
 import { mapStorageError } from "./local/local-driver";
 import type { SourceClient, StreamOptions, StreamRequest } from "./source-client";
 import { hasSourceErrorCode, SourceError } from "./source-error";
-import { SourceHttp } from "./source-http";
+import { SourceHttp, type SourceRequest } from "./source-http";
 import type { SourceService } from "./source-service";
 
 const PROBE_RANGE: ByteRange = { offset: 0, length: 2 };
 const PROBE_TIMEOUT_MS = 10_000;
+const MAX_ERROR_BODY_BYTES = 200_000;
 const ERROR_CONTENT_TYPE_PATTERN = /html|json|xml/i;
 
 export interface SourceTrack extends TrackLocator {
@@ -22,6 +24,11 @@ export interface VerifiedStream {
 	request: StreamRequest;
 	/** Null for a transcode, and when the source does not state it. */
 	sizeBytes: number | null;
+}
+
+interface RangeOptions extends Pick<SourceRequest, "signal" | "timeout" | "onDownloadProgress"> {
+	/** An earlier request for the same track, whose link is used again. */
+	request?: StreamRequest;
 }
 
 interface ContentResponse {
@@ -63,14 +70,14 @@ export class StreamService {
 			await this.openFile(track).read(PROBE_RANGE);
 			return { request: await this.resolve(track), sizeBytes: track.sizeBytes };
 		}
-		// The original is probed, because a transcode can ignore Range and send the whole track.
-		const { request, response } = await sources.useClient(track.sourceId, (client) =>
-			this.requestRange(client, track, PROBE_RANGE, { timeout: PROBE_TIMEOUT_MS }),
+		const probe = await sources.useClient(track.sourceId, (client) =>
+			this.probeOriginal(client, track),
 		);
 		await sources.saveStatus(track.sourceId, "connected");
-		return options?.maxBitrateKbps && this.canTranscode(track)
-			? { request: await this.resolve(track, options), sizeBytes: null }
-			: { request, sizeBytes: getTotalSize(response) };
+		const isTranscoded = options?.maxBitrateKbps !== undefined && this.canTranscode(track);
+		return probe && !isTranscoded
+			? { request: probe.request, sizeBytes: getTotalSize(probe.response) }
+			: { request: await this.resolve(track, options), sizeBytes: null };
 	}
 
 	/** Reads the original file in ranges. One content link serves all reads until it expires. */
@@ -103,12 +110,36 @@ export class StreamService {
 		};
 	}
 
+	/** Returns null for a source that ignores Range: its long body proves the request, and is cut. */
+	private async probeOriginal(
+		client: SourceClient,
+		track: TrackLocator,
+	): Promise<ContentResponse | null> {
+		const controller = new AbortController();
+		try {
+			return await this.requestRange(client, track, PROBE_RANGE, {
+				timeout: PROBE_TIMEOUT_MS,
+				signal: controller.signal,
+				onDownloadProgress: ({ loaded }) => {
+					if (loaded > MAX_ERROR_BODY_BYTES) {
+						controller.abort();
+					}
+				},
+			});
+		} catch (error) {
+			if (error instanceof CancelledError) {
+				return null;
+			}
+			throw error;
+		}
+	}
+
 	/** A refused request is repeated once with a new link and, after a 401, a new token. */
 	private async requestRange(
 		client: SourceClient,
 		track: TrackLocator,
 		range: ByteRange,
-		{ request, ...limits }: { request?: StreamRequest; signal?: AbortSignal; timeout?: number },
+		{ request, ...limits }: RangeOptions,
 	): Promise<ContentResponse> {
 		const sendRequest = async (streamRequest: StreamRequest): Promise<ContentResponse> => {
 			const lastByteIndex = range.offset + range.length - 1;
