@@ -89,6 +89,10 @@ test("playlists and history", async ({ app, page }) => {
 	await app.getButton("Done").click();
 	await app.getButton("Back").click();
 
+	await page.getByRole("button", { name: /^Running/ }).click();
+	await captureScreen(page, "playlist-empty");
+	await app.getButton("Back").click();
+
 	await page.getByRole("button", { name: /^History/ }).click();
 	await captureScreen(page, "playlists-history");
 });

@@ -13,6 +13,7 @@ const VARIANTS = {
 	text: { fill: null, content: "accent" },
 	destructive: { fill: "error", content: "onFilled" },
 	onCover: { fill: "onCover", content: "coverBackground" },
+	onCoverTonal: { fill: "onCoverTonal", content: "onCover" },
 } as const;
 
 export interface ButtonProps {

@@ -1,16 +1,15 @@
 import { CloudCross, Warning2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button, type ButtonProps } from "~/primitives/button";
 import type { IconComponent } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
 import { useListPadding } from "~/state/layout";
 import { describeError } from "~/state/run-action";
+import { useIsShortWindow } from "~/theme/use-is-short-window";
 import { StatePicture } from "./state-picture";
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface PlacementProps {
 	/** Set inside a list or ScrollScreen. Otherwise the state fills the screen and scrolls itself. */
@@ -32,7 +31,7 @@ export function EmptyState({
 	isInline = false,
 }: EmptyStateProps): ReactElement {
 	const listPadding = useListPadding();
-	const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+	const isWindowShort = useIsShortWindow();
 	const content = (
 		<View style={styles.content(isWindowShort)}>
 			<StatePicture icon={icon} size={isWindowShort ? 76 : 120} />

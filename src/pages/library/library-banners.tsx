@@ -1,10 +1,10 @@
-import { router } from "expo-router";
-import { CloudCross, Folder2, Warning2 } from "iconsax-react-nativejs";
+import { CloudCross } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Banner, OfflineBanner } from "~/components/banner";
+import { GrantAccessBanner, ReconnectBanner } from "~/components/sources/source-banners";
 import type { Source } from "~/core/models/source";
 import { useIsOnline } from "~/state/device";
 import { formatSourceName } from "~/state/format";
@@ -28,16 +28,7 @@ export function LibraryBanners(): ReactElement | null {
 	return (
 		<View style={styles.banners}>
 			<OfflineBanner message={t("banners.offline")} />
-			{!hasAccess && (
-				<Banner
-					icon={Folder2}
-					message={t("banners.noAccess")}
-					action={{
-						label: t("banners.grantAccess"),
-						onPress: () => runAction(() => localLibrary.requestAccess()),
-					}}
-				/>
-			)}
+			<GrantAccessBanner />
 			{notableSources.map((source) => (
 				<SourceBanner key={source.id} source={source} />
 			))}
@@ -50,14 +41,7 @@ function SourceBanner({ source }: { source: Source }): ReactElement {
 	const { scanner } = useServices();
 	const name = formatSourceName(source);
 	if (source.status === "needsAuth") {
-		return (
-			<Banner
-				tone="warning"
-				icon={Warning2}
-				message={t("banners.signedOut", { name })}
-				action={{ label: t("banners.reconnect"), onPress: () => router.push("/sources") }}
-			/>
-		);
+		return <ReconnectBanner source={source} />;
 	}
 	if (source.status === "unreachable") {
 		return (
