@@ -1,4 +1,5 @@
 import { expect } from "../support/fixtures";
+import { openPlayer } from "../support/player-helpers";
 import { getStation, test } from "../support/radio-fixtures";
 import { captureScreen } from "./capture-screen";
 
@@ -10,6 +11,10 @@ test("curated stations", async ({ app, page, backend }) => {
 	await getStation(page, "Radio Paradise").click();
 	await expect(getStation(page, "Radio Paradise")).toHaveAccessibleName(/Playing/);
 	await captureScreen(page, "radio-curated");
+
+	await openPlayer(app);
+	await captureScreen(page, "radio-player");
+	await app.getButton("Close player").click();
 
 	backend.server.radio.isAvailable = false;
 	await getStation(page, "KEXP").click();
