@@ -45,6 +45,9 @@ async function runLaunch(device: TestDevice, random: SeededRandom): Promise<"kil
 	await downloads.retryFailed();
 	const killing = device.killAtWrite(Math.ceil(random.getNumber(0, MAX_WRITES_BETWEEN_KILLS)));
 	await waitUntil(async () => {
+		if (downloads.progress.get().size > 0) {
+			return process.isKilled;
+		}
 		const summary = await Promise.race([downloads.getSummary(), killing]);
 		return !summary || (summary.pendingCount === 0 && downloads.progress.get().size === 0);
 	});
