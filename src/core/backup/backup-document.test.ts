@@ -74,6 +74,16 @@ test.each([
 	expect(await fixture.readPlaylists()).toEqual([]);
 });
 
+test("the phone's onboarding state is neither backed up nor restored", async () => {
+	fixture.storeDocument({ ...format1Document, settings: { hasCompletedOnboarding: true } });
+
+	await fixture.services.backup.restore();
+
+	expect(fixture.services.settings.get().hasCompletedOnboarding).toBe(false);
+	const { settings } = await createBackupDocument(fixture.services);
+	expect(settings).not.toHaveProperty("hasCompletedOnboarding");
+});
+
 test("a cover that is not an image is counted, and the rest is restored", async () => {
 	fixture.storeDocument({ ...format1Document, covers: [{ trackIndexes: [0], base64: "AAAA" }] });
 

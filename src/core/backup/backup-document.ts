@@ -2,6 +2,7 @@ import { z } from "zod";
 import type { ApiSchemas } from "../api/api-client";
 import { PLAYLIST_SORT_MODES, playlistNameSchema } from "../playlists/playlist";
 import { stationSchema } from "../radio/station";
+import { settingsSchema } from "../settings/settings";
 import { BackupError } from "./backup-error";
 
 export const BACKUP_FORMAT_VERSION = 1;
@@ -56,6 +57,9 @@ const documentSchema = z
 	) satisfies z.ZodType<ApiSchemas["BackupDocumentDto"]>;
 
 const newerFormatSchema = z.object({ formatVersion: z.int().gt(BACKUP_FORMAT_VERSION) });
+
+/** Leaves out the state of the phone, which must not carry over to another. */
+export const backupSettingsSchema = settingsSchema.omit({ hasCompletedOnboarding: true });
 
 export type BackupDocument = z.infer<typeof documentSchema>;
 export type BackupSource = z.infer<typeof sourceSchema>;

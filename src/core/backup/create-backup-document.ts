@@ -15,6 +15,7 @@ import {
 	type BackupPlaylist,
 	type BackupSource,
 	type BackupTrack,
+	backupSettingsSchema,
 } from "./backup-document";
 import { BackupError } from "./backup-error";
 
@@ -132,7 +133,7 @@ export async function createBackupDocument(
 		formatVersion: BACKUP_FORMAT_VERSION,
 		createdAt: Math.floor(platform.clock.now()),
 		...snapshot,
-		settings: settings.get(),
+		settings: backupSettingsSchema.parse(settings.get()),
 		covers: await readCovers(covers, trackIndexesByCoverRef, signal),
 	};
 }

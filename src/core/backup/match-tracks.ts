@@ -1,6 +1,9 @@
 import type { Transaction } from "../database/database";
+import { queryCount } from "../database/query-helpers";
 import { createSortKey } from "../library/search-text";
 import type { BackupTrack } from "./backup-document";
+
+const DURATION_TOLERANCE_MS = 2000;
 
 /**
  * Equal for copies of one song. Without an artist and an album the title is often only a file
@@ -28,15 +31,18 @@ CREATE TEMP TABLE backup_entries (
 	duration_ms INTEGER, song_key TEXT, track_id INTEGER
 )`;
 
-const SAME_ID_SQL =
-	"tracks.source_id = entry.source_id AND tracks.remote_id = entry.remote_id AND entry.track_id IS NULL";
+function formatIdMatchSql(condition: string): string {
+	return `
+	UPDATE backup_entries AS entry SET track_id = (
+		SELECT id FROM tracks
+		WHERE tracks.source_id = entry.source_id AND tracks.remote_id = entry.remote_id AND ${condition})
+	WHERE track_id IS NULL`;
+}
 
 /** A server that rebuilt its index can give an id to another song, so an id alone is no proof. */
-const MATCH_BY_ID_SQL = `
-UPDATE backup_entries AS entry SET track_id = tracks.id FROM tracks
-WHERE ${SAME_ID_SQL} AND tracks.title_key = entry.title_key
-	AND (abs(tracks.duration_ms - entry.duration_ms) <= 2000
-		OR ${formatSongKeySql("tracks")} = ${formatSongKeySql("entry")})`;
+const MATCH_BY_ID_SQL = formatIdMatchSql(`tracks.title_key = entry.title_key
+	AND (abs(tracks.duration_ms - entry.duration_ms) <= ${DURATION_TOLERANCE_MS}
+		OR ${formatSongKeySql("tracks")} = ${formatSongKeySql("entry")})`);
 
 /** Reads the library once, so that common titles such as "Intro" cost nothing extra. */
 const MATCH_BY_SONG_KEY_SQL = `
@@ -47,16 +53,15 @@ WITH candidates AS MATERIALIZED (
 		PARTITION BY entry_index ORDER BY abs(tracks.duration_ms - entry.duration_ms) / 1000,
 			tracks.source_id != entry.source_id, tracks.id) AS rank
 	FROM tracks CROSS JOIN backup_entries AS entry ON song_key = ${formatSongKeySql("tracks")}
-	WHERE is_listed AND EXISTS (SELECT 1 FROM backup_entries WHERE track_id IS NULL)
+	WHERE is_listed
 )
-UPDATE backup_entries AS entry SET track_id = candidates.id FROM candidates
-WHERE candidates.entry_index = entry.entry_index AND rank = 1`;
+INSERT INTO backup_entries (entry_index, track_id) SELECT entry_index, id FROM candidates WHERE rank = 1
+ON CONFLICT DO UPDATE SET track_id = excluded.track_id`;
 
 /** The tags were edited on one phone, but the id and the exact duration still agree. */
-const MATCH_RETAGGED_SQL = `
-UPDATE backup_entries AS entry SET track_id = tracks.id FROM tracks
-WHERE ${SAME_ID_SQL} AND tracks.duration_ms = entry.duration_ms AND entry.duration_ms > 0
-	AND tracks.id NOT IN (SELECT track_id FROM backup_entries WHERE track_id IS NOT NULL)`;
+const MATCH_RETAGGED_SQL =
+	formatIdMatchSql(`tracks.duration_ms = entry.duration_ms AND entry.duration_ms > 0
+	AND tracks.id NOT IN (SELECT track_id FROM backup_entries WHERE track_id IS NOT NULL)`);
 
 /** Returns the library's track for each index of `tracks` that has a match. */
 export async function matchTracks(
@@ -78,9 +83,11 @@ export async function matchTracks(
 		FROM json_each(?)`,
 		[JSON.stringify(entries)],
 	);
-	await transaction.executeScript(
-		`${MATCH_BY_ID_SQL}; ${MATCH_BY_SONG_KEY_SQL}; ${MATCH_RETAGGED_SQL}`,
-	);
+	for (const matchSql of [MATCH_BY_ID_SQL, MATCH_BY_SONG_KEY_SQL, MATCH_RETAGGED_SQL]) {
+		if ((await queryCount(transaction, "backup_entries WHERE track_id IS NULL")) > 0) {
+			await transaction.executeScript(matchSql);
+		}
+	}
 	const rows = await transaction.queryAll<LibraryTrack & { entryIndex: number }>(
 		`SELECT entry_index AS entryIndex, ${LIBRARY_TRACK_SQL}
 		FROM backup_entries CROSS JOIN tracks ON tracks.id = track_id`,
