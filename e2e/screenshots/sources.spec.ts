@@ -53,9 +53,11 @@ test("connected sources", async ({ app, backend, page }) => {
 
 	await page.getByRole("button", { name: /^This phone/ }).click();
 	await captureScreen(page, "sources-phone");
+	await page.evaluate((id) => window.tunebrook.services.scanner.cancel(id), serverId);
 	backend.server.faults.isUnreachable = true;
 	backend.server.faults.latencyMs = 0;
 	await app.launch(`/sources/${serverId}`);
+	await app.getButton("Rescan").click();
 	await expect(page.getByText(/^Unreachable/)).toBeVisible();
 	await captureScreen(page, "sources-unreachable");
 	await app.getButton("Remove").click();

@@ -7,9 +7,10 @@ import { Banner, OfflineBanner } from "~/components/banner";
 import { FormScreen } from "~/components/screen/screen";
 import { SERVER_PROVIDERS, type ServerProvider } from "~/core/models/source";
 import { Button } from "~/primitives/button";
-import { Chip } from "~/primitives/chip";
+import { Chip, ChipRow } from "~/primitives/chip";
 import { FormTextField } from "~/primitives/text-field";
 import { useIsOnline } from "~/state/device";
+import { SCREEN_MARGIN } from "~/theme/themes";
 import { useRouteSource } from "../use-route-source";
 import { useServerSignIn } from "./use-server-sign-in";
 
@@ -40,18 +41,20 @@ export function AddServerPage(): ReactElement {
 		<FormScreen title={source?.displayName ?? t("add.server")}>
 			<OfflineBanner />
 			{!source && (
-				<View role="tablist" style={styles.providers}>
-					{SERVER_PROVIDERS.map((candidate) => (
-						<Chip
-							key={candidate}
-							label={t(`providers.${candidate}`)}
-							isSelected={candidate === provider}
-							onPress={() => {
-								setProvider(candidate);
-								clearErrors();
-							}}
-						/>
-					))}
+				<View style={styles.providers}>
+					<ChipRow role="tablist">
+						{SERVER_PROVIDERS.map((candidate) => (
+							<Chip
+								key={candidate}
+								label={t(`providers.${candidate}`)}
+								isSelected={candidate === provider}
+								onPress={() => {
+									setProvider(candidate);
+									clearErrors();
+								}}
+							/>
+						))}
+					</ChipRow>
 				</View>
 			)}
 			<FormTextField
@@ -116,6 +119,6 @@ export function AddServerPage(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	providers: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.space(1) },
+	providers: { marginHorizontal: -SCREEN_MARGIN },
 	buttons: { gap: theme.space(1.5), marginTop: theme.space(1) },
 }));
