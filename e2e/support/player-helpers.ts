@@ -1,3 +1,4 @@
+import type { FakeProvidersServer } from "@dev/servers/fake-providers-server";
 import { expect, type Locator } from "@playwright/test";
 import type { AppDriver } from "./app-driver";
 
@@ -35,4 +36,25 @@ export function pauseAt(app: AppDriver, positionMs: number): Promise<void> {
 
 export function readPositionMs(app: AppDriver): Promise<number> {
 	return app.page.evaluate(() => window.tunebrook.services.playback.positionMs.get());
+}
+
+export function readQueueTitles(app: AppDriver): Promise<string[]> {
+	return app.page.evaluate(async () => {
+		const { library, playback } = window.tunebrook.services;
+		const tracks = await library.getTracks([...playback.queue.get().trackIds]);
+		return tracks.map(({ title }) => title);
+	});
+}
+
+/** Makes the provider's content requests hang. The returned function lets them continue. */
+export function holdStreams(server: FakeProvidersServer): () => void {
+	const heldRequests: (() => void)[] = [];
+	server.interceptor = (request, _response, next) =>
+		request.url.includes("/rest/stream") ? heldRequests.push(next) : next();
+	return () => {
+		server.interceptor = null;
+		for (const continueRequest of heldRequests) {
+			continueRequest();
+		}
+	};
 }

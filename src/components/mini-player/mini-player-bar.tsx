@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { Next } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,12 +19,18 @@ const MAXIMUM_FONT_SCALE = 1.4;
 
 interface MiniPlayerBarProps {
 	nowPlaying: NowPlaying;
+	onOpen: () => void;
 	/** Names the accessibility action that replaces the drag. */
 	moveLabel: string;
 	onMove: () => void;
 }
 
-export function MiniPlayerBar({ nowPlaying, moveLabel, onMove }: MiniPlayerBarProps): ReactElement {
+export function MiniPlayerBar({
+	nowPlaying,
+	onOpen,
+	moveLabel,
+	onMove,
+}: MiniPlayerBarProps): ReactElement {
 	const { t } = useTranslation("player");
 	const { playback } = useServices();
 	const radio = useCurrentStation();
@@ -37,7 +42,7 @@ export function MiniPlayerBar({ nowPlaying, moveLabel, onMove }: MiniPlayerBarPr
 				aria-label={t("open", { name: [nowPlaying.title, subtitle].filter(Boolean).join(", ") })}
 				accessibilityActions={[{ name: "move", label: moveLabel }]}
 				onAccessibilityAction={onMove}
-				onPress={() => router.navigate("/player")}
+				onPress={onOpen}
 				style={styles.main}
 			>
 				<NowPlayingArtwork size={COVER_SIZE} />

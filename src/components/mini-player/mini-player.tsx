@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useCallback, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -54,10 +55,16 @@ function DraggableMiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactE
 	);
 	const bottom = insets.bottom + TAB_BAR_HEIGHT;
 	const travelDistance = useSafeAreaFrame().height - insets.top - bottom - height;
-	const { gesture, elevation } = useEdgeSnap(edge, travelDistance, moveToEdge);
+	const { gesture, elevation, isMoving } = useEdgeSnap(edge, travelDistance, moveToEdge);
 	const positionStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: -elevation.value * travelDistance }],
 	}));
+	// The bar follows the finger, so the release of a drag is still inside its press area.
+	const openPlayer = (): void => {
+		if (!isMoving.get()) {
+			router.navigate("/player");
+		}
+	};
 
 	return (
 		<GestureDetector gesture={gesture}>
@@ -69,6 +76,7 @@ function DraggableMiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactE
 			>
 				<MiniPlayerBar
 					nowPlaying={nowPlaying}
+					onOpen={openPlayer}
 					moveLabel={t(edge === "top" ? "moveToBottom" : "moveToTop")}
 					onMove={() => moveToEdge(edge === "top" ? "bottom" : "top")}
 				/>

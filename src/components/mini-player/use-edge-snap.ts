@@ -16,6 +16,8 @@ interface EdgeSnap {
 	gesture: PanGesture;
 	/** 0 at the bottom edge and 1 at the top edge. */
 	elevation: SharedValue<number>;
+	/** True from the start of a drag until the bar rests. */
+	isMoving: SharedValue<boolean>;
 }
 
 /** `travelDistance` is the distance between the two resting positions, in points. */
@@ -26,6 +28,7 @@ export function useEdgeSnap(
 ): EdgeSnap {
 	const restingElevation = edge === "top" ? 1 : 0;
 	const elevation = useSharedValue(restingElevation);
+	const isMoving = useSharedValue(false);
 	useEffect(() => {
 		elevation.set(withSpring(restingElevation, EDGE_SPRING));
 	}, [elevation, restingElevation]);
@@ -34,16 +37,17 @@ export function useEdgeSnap(
 		() =>
 			Gesture.Pan()
 				.activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+				.onStart(() => isMoving.set(true))
 				.onChange(({ changeY }) => {
 					elevation.set(clamp(elevation.get() - changeY / travelDistance, 0, 1));
 				})
 				.onEnd(({ velocityY }) => {
 					const flickElevation = (-velocityY * FLICK_PROJECTION_SECONDS) / travelDistance;
 					const isTop = elevation.get() + flickElevation > 0.5;
-					elevation.set(withSpring(isTop ? 1 : 0, EDGE_SPRING));
+					elevation.set(withSpring(isTop ? 1 : 0, EDGE_SPRING, () => isMoving.set(false)));
 					scheduleOnRN(onDrop, isTop ? "top" : "bottom");
 				}),
-		[elevation, travelDistance, onDrop],
+		[elevation, isMoving, travelDistance, onDrop],
 	);
-	return { gesture, elevation };
+	return { gesture, elevation, isMoving };
 }

@@ -67,7 +67,7 @@ const styles = StyleSheet.create((theme) => ({
 		flex: 1,
 		gap: theme.space(isShortWindow ? 1.5 : 2),
 		paddingHorizontal: theme.space(3),
-		paddingBottom: theme.space(isShortWindow ? 0.5 : 2),
+		paddingBottom: theme.space(isShortWindow ? 1 : 3),
 	}),
-	controls: (isShortWindow: boolean) => ({ gap: theme.space(isShortWindow ? 0.5 : 2.5) }),
+	controls: (isShortWindow: boolean) => ({ gap: theme.space(isShortWindow ? 1 : 3) }),
 }));

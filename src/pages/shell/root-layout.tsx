@@ -24,6 +24,11 @@ const PLAYER_OPTIONS = {
 	contentStyle: { backgroundColor: "transparent" },
 } as const;
 
+const FULL_SCREEN_MODAL_OPTIONS = {
+	presentation: "fullScreenModal",
+	animation: "slide_from_bottom",
+} as const;
+
 export function RootLayout(): ReactElement {
 	const { theme } = useUnistyles();
 	const isSheetOpen = useAtomValue(sheetsAtom).some((sheet) => !sheet.isClosing);
@@ -42,6 +47,9 @@ export function RootLayout(): ReactElement {
 				<Stack screenOptions={{ headerShown: false }}>
 					<Stack.Screen name="(tabs)" />
 					<Stack.Screen name="player" options={PLAYER_OPTIONS} />
+					<Stack.Screen name="queue" options={FULL_SCREEN_MODAL_OPTIONS} />
+					<Stack.Screen name="lyrics" options={FULL_SCREEN_MODAL_OPTIONS} />
+					<Stack.Screen name="edit-lyrics/[trackId]" options={FULL_SCREEN_MODAL_OPTIONS} />
 				</Stack>
 			</View>
 			{isOnboarding && <Onboarding />}

@@ -1,0 +1,114 @@
+import { expect } from "../support/fixtures";
+import { test } from "../support/lyrics-fixtures";
+import {
+	getMiniPlayer,
+	holdStreams,
+	openPlayer,
+	pauseAt,
+	playTitles,
+} from "../support/player-helpers";
+import { captureScreen } from "./capture-screen";
+
+const LONG_TITLE_QUERY = "Variations on a Theme";
+
+test("Player and sleep timer", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Café del Mar", LONG_TITLE_QUERY]);
+	await app.expectPlaying("Café del Mar");
+	await pauseAt(app, 17_000);
+	await captureScreen(page, "player-mini");
+	await openPlayer(app);
+	await captureScreen(page, "player-track");
+	await app.getButton("Sleep timer").click();
+	await app.getButton("Custom").click();
+	await captureScreen(page, "player-sleep-custom");
+	await app.getButton("Start timer").click();
+	await app.getButton("Next").click();
+	await pauseAt(app, 9000);
+	for (const name of ["Shuffle: off", "Repeat: off", "Repeat: all", "Add to Favorites"]) {
+		await app.getButton(name).click();
+	}
+	await captureScreen(page, "player-long-title");
+	await page.getByRole("button", { name: /^Sleep timer: / }).click();
+	await captureScreen(page, "player-sleep-active");
+});
+
+test("Buffering and radio", async ({ app, page, backend }) => {
+	await app.launch();
+	await app.addSource("navidrome");
+	const releaseStreams = holdStreams(backend.server);
+	await playTitles(app, ["Low Tide"]);
+	await openPlayer(app);
+	await page.evaluate(() => window.tunebrook.device.clock.stopTimers());
+	await captureScreen(page, "player-buffering");
+	releaseStreams();
+
+	const fakeRadio = backend.server.radio;
+	fakeRadio.fields = { title: "Halden Quartet - Night Orbit", url: fakeRadio.getCoverUrl(0) };
+	await page.evaluate(() => {
+		const { radio } = window.tunebrook.services;
+		const stations = radio.listCurated();
+		for (const station of stations.slice(0, 1)) {
+			radio.playStation(station, stations);
+		}
+	});
+	await expect(page.getByRole("heading", { name: "Night Orbit" })).toBeVisible();
+	await captureScreen(page, "player-live");
+	await app.getButton("Close player").click();
+	await app.drag(getMiniPlayer(app), { y: -600 });
+	await captureScreen(page, "player-mini-live-top");
+});
+
+test("Queue", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await app.getTrackRow("Café del Mar").click();
+	await app.expectPlaying("Café del Mar");
+	await pauseAt(app, 5000);
+	await openPlayer(app);
+	await app.getButton("Queue").click();
+	await captureScreen(page, "queue");
+	await app.getButton("Clear").click();
+	await app.getButton("Clear queue").click();
+	await captureScreen(page, "queue-empty");
+});
+
+test("Lyrics", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Café del Mar", "Postcard", "Above the Treeline"]);
+	await app.expectPlaying("Café del Mar");
+	await pauseAt(app, 15_000);
+	await openPlayer(app);
+	await app.getButton("Lyrics").click();
+	await captureScreen(page, "lyrics-synced");
+	await app.getButton("Lyrics options").click();
+	await app.getButton("Edit").click();
+	await captureScreen(page, "lyrics-editor");
+	await app.getButton("Close").click();
+	await app.getButton("Next").click();
+	await pauseAt(app, 4000);
+	await captureScreen(page, "lyrics-plain");
+	await app.getButton("Next").click();
+	await pauseAt(app, 4000);
+	await captureScreen(page, "lyrics-empty");
+	await app.getButton("Fetch online").click();
+	await expect(page.getByText("No lyrics found")).toBeVisible();
+	await captureScreen(page, "lyrics-not-found");
+});
+
+test("Samples", async ({ app, page }) => {
+	await app.launch("/samples");
+	await expect(app.getButton("Add music")).toBeVisible();
+	await captureScreen(page, "samples-empty");
+	await app.getTab("Library").click();
+	await app.scanPhone();
+	await app.getTab("Samples").click();
+	await page.getByRole("button", { name: /^Pause sample/ }).click();
+	await pauseAt(app, 8000);
+	await captureScreen(page, "samples-paused");
+	await app.getButton("Play full").click();
+	await page.evaluate(() => window.tunebrook.services.playback.setRepeatMode("one"));
+	await captureScreen(page, "samples-full-track");
+});

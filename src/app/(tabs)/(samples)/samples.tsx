@@ -1,0 +1,1 @@
+export { SamplesPage as default } from "~/pages/samples/samples-page";

@@ -1,0 +1,1 @@
+export { LyricsEditorPage as default } from "~/pages/lyrics/lyrics-editor-page";

@@ -1,0 +1,1 @@
+export { LyricsPage as default } from "~/pages/lyrics/lyrics-page";

@@ -1,0 +1,106 @@
+import { ArrowDown2 } from "iconsax-react-nativejs";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+import { TrackBackdrop } from "~/components/player/cover-backdrop";
+import { LightStatusBar } from "~/components/player/light-status-bar";
+import { NothingPlayingPage } from "~/components/player/nothing-playing-page";
+import { SeekBar } from "~/components/player/seek-bar";
+import { TransportControls } from "~/components/player/transport-controls";
+import { goBack } from "~/components/screen/navigation";
+import type { Track } from "~/core/models/track";
+import { MoreGlyph } from "~/primitives/glyphs";
+import { IconButton } from "~/primitives/icon-button";
+import { Spinner } from "~/primitives/spinner";
+import { Text } from "~/primitives/text";
+import { formatArtist } from "~/state/format";
+import { useNowPlaying } from "~/state/playback";
+import { useServices } from "~/state/services";
+import { TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { LyricsBody } from "./lyrics-body";
+import { showLyricsMenu } from "./lyrics-menu";
+import { useLyrics, useOnlineLyricsFetch } from "./use-lyrics";
+
+export function LyricsPage(): ReactElement {
+	const { t } = useTranslation("lyrics");
+	const insets = useSafeAreaInsets();
+	const track = useNowPlaying()?.track;
+	if (!track) {
+		return <NothingPlayingPage title={t("title")} />;
+	}
+	return (
+		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+			<LightStatusBar />
+			<TrackBackdrop track={track} />
+			<View style={styles.scrim} />
+			<TrackLyrics key={track.id} track={track} />
+			<View style={styles.controls}>
+				<SeekBar />
+				<TransportControls isCompact />
+			</View>
+		</View>
+	);
+}
+
+function TrackLyrics({ track }: { track: Track }): ReactElement {
+	const { t } = useTranslation("lyrics");
+	const { lyrics: lyricsService } = useServices();
+	const query = useLyrics(track);
+	const origin = query.data?.origin;
+	const onlineFetch = useOnlineLyricsFetch(track, origin !== undefined);
+	return (
+		<>
+			<View style={styles.header}>
+				<IconButton icon={ArrowDown2} color="onCover" label={t("close")} onPress={goBack} />
+				<View style={styles.titles}>
+					<Text role="heading" variant="rowTitle" color="onCover" numberOfLines={1} isCentered>
+						{track.title}
+					</Text>
+					<Text variant="secondary" color="onCoverSecondary" numberOfLines={1} isCentered>
+						{origin && onlineFetch.isPending ? t("fetch.pending") : formatArtist(track.artist)}
+					</Text>
+				</View>
+				<View style={styles.menu}>
+					{origin &&
+						(onlineFetch.isPending ? (
+							<Spinner color="onCover" />
+						) : (
+							<IconButton
+								icon={MoreGlyph}
+								color="onCover"
+								label={t("menu")}
+								onPress={() =>
+									showLyricsMenu({ lyricsService, track, origin, onFetch: onlineFetch.start })
+								}
+							/>
+						))}
+				</View>
+			</View>
+			<View style={styles.body}>
+				<LyricsBody track={track} query={query} onlineFetch={onlineFetch} />
+			</View>
+		</>
+	);
+}
+
+const styles = StyleSheet.create((theme) => ({
+	screen: { flex: 1, backgroundColor: theme.colors.coverBackground },
+	// Darkens the gradient until the dimmed lines have a contrast of 4.5.
+	scrim: {
+		...StyleSheet.absoluteFillObject,
+		backgroundColor: theme.colors.coverBackground,
+		opacity: 0.5,
+	},
+	header: {
+		minHeight: 56,
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: theme.space(1.5),
+	},
+	titles: { flex: 1 },
+	menu: { width: TOUCH_TARGET_SIZE },
+	body: { flex: 1, overflow: "hidden" },
+	controls: { paddingHorizontal: theme.space(3), paddingBottom: theme.space(1.5) },
+}));
