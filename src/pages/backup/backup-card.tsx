@@ -1,4 +1,4 @@
-import { CloudAdd, CloudConnection, CloudCross, Lock1 } from "iconsax-react-nativejs";
+import { CloudAdd, CloudCross, CloudPlus, Lock1 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -42,7 +42,7 @@ function useBackupStatus(checkState: CheckState): BackupStatus {
 				time: formatRelativeTime(meta.lastBackupAt, platform.clock.now()),
 			}),
 			detail: joinDetails(formatBackupTime(meta.lastBackupAt), formatBytes(meta.sizeBytes)),
-			icon: checkState === "checking" ? undefined : CloudConnection,
+			icon: checkState === "checking" ? undefined : CloudAdd,
 			isBackedUp: true,
 		};
 	}
@@ -52,7 +52,7 @@ function useBackupStatus(checkState: CheckState): BackupStatus {
 	}
 	return checkState === "failed"
 		? { title: t("status.unknown"), detail, icon: CloudCross }
-		: { title: t("status.none"), detail, icon: CloudAdd };
+		: { title: t("status.none"), detail, icon: CloudPlus };
 }
 
 interface BackupCardProps {

@@ -7,10 +7,12 @@ import { StyleSheet } from "react-native-unistyles";
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "~/core/account/sign-in-input";
 import { hasApiErrorCode } from "~/core/backup/backup-api";
 import { Button } from "~/primitives/button";
+import { Text } from "~/primitives/text";
 import { TextField } from "~/primitives/text-field";
 import { showToast } from "~/primitives/toast";
 import { formatDuration } from "~/state/format";
 import { useServices } from "~/state/services";
+import { TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { describeBackupError } from "./describe-backup-error";
 import { FailureBanner } from "./failure-banner";
 import { PageIntro } from "./page-intro";
@@ -61,6 +63,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps): R
 			<TextField
 				label={t("code.label")}
 				value={code}
+				hint={t("code.hint")}
 				error={isIncomplete ? t("code.incomplete") : rejectionMessage}
 				inputMode="numeric"
 				autoComplete="one-time-code"
@@ -106,16 +109,17 @@ function ResendButton({ email, onCodeSent }: ResendButtonProps): ReactElement {
 		},
 		onError: (error) => showToast(describeBackupError(error), { isError: true }),
 	});
-	return (
+	return remainingSeconds > 0 ? (
+		<View style={styles.countdown}>
+			<Text variant="callout" color="secondaryText" isCentered isTabular>
+				{t("code.resendIn", { time: formatDuration(remainingSeconds * 1000) })}
+			</Text>
+		</View>
+	) : (
 		<Button
 			variant="text"
 			isCompact
-			label={
-				remainingSeconds > 0
-					? t("code.resendIn", { time: formatDuration(remainingSeconds * 1000) })
-					: t("code.resend")
-			}
-			isDisabled={remainingSeconds > 0}
+			label={t("code.resend")}
 			isLoading={isPending}
 			onPress={() => mutate()}
 		/>
@@ -123,6 +127,7 @@ function ResendButton({ email, onCodeSent }: ResendButtonProps): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
+	countdown: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
 	codeInput: {
 		minHeight: 56,
 		fontFamily: theme.typography.resourceTitle.fontFamily,

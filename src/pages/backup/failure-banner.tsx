@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "~/components/banner";
 import { ApiError } from "~/core/api/api-client";
+import { BackupError } from "~/core/backup/backup-error";
 import { CancelledError } from "~/core/utilities/async";
 import { describeBackupError } from "./describe-backup-error";
 
@@ -18,12 +19,13 @@ export function FailureBanner({ error, onRetry }: FailureBannerProps): ReactElem
 		return null;
 	}
 	const isOffline = error instanceof ApiError && error.reason === "offline";
+	const canRetry = !(error instanceof BackupError);
 	return (
 		<Banner
 			tone={isOffline ? "warning" : "error"}
 			icon={isOffline ? CloudCross : Warning2}
 			message={describeBackupError(error)}
-			action={{ label: t("actions.retry"), onPress: () => onRetry() }}
+			action={canRetry ? { label: t("actions.retry"), onPress: () => onRetry() } : undefined}
 		/>
 	);
 }
