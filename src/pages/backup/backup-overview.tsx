@@ -20,7 +20,7 @@ import { useBackupActions } from "./use-backup-actions";
 
 export function BackupOverview({ email }: { email: string }): ReactElement {
 	const { t } = useTranslation(["backup", "common"]);
-	const { backup, subscription } = useServices();
+	const { backup, subscription, platform } = useServices();
 	const isOnline = useIsOnline();
 	const entitlement = useObservable(subscription.entitlement);
 	const hasVerificationFailed = useObservable(subscription.hasVerificationFailed);
@@ -67,7 +67,7 @@ export function BackupOverview({ email }: { email: string }): ReactElement {
 					action={{ label: t("common:actions.retry"), onPress: retryChecks }}
 				/>
 			)}
-			{restoreDeadline !== null && !isLocked && (
+			{restoreDeadline !== null && restoreDeadline > platform.clock.now() && (
 				<Banner
 					tone="warning"
 					icon={Timer1}

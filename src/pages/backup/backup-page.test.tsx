@@ -98,7 +98,7 @@ test("a failed verification says so and does not block a backup", async () => {
 	expect(await screen.findByText("Backup complete")).toBeOnTheScreen();
 });
 
-test("a running backup can be cancelled without an error", async () => {
+test("a running backup can be cancelled, which neither shows nor hides an error", async () => {
 	fixture.interceptRequests("PUT /backup", 1, () => undefined);
 	await openBackup("No backup yet");
 	await pressButton("Back up now");
@@ -108,6 +108,8 @@ test("a running backup can be cancelled without an error", async () => {
 
 	expect(await screen.findByText("No backup yet")).toBeOnTheScreen();
 	expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+	act(() => fixture.device.networkMonitor.networkType.set("none"));
+	expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
 });
 
 test("a 401 returns to Sign-in with the address filled in", async () => {

@@ -14,7 +14,7 @@ import {
 	type RestoreReport,
 	type UnmatchedSource,
 } from "~/core/backup/restore-report";
-import { isCloudProvider, LOCAL_SOURCE_ID } from "~/core/models/source";
+import { LOCAL_SOURCE_ID, SERVER_PROVIDERS } from "~/core/models/source";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
@@ -108,17 +108,19 @@ function NextSteps({ report }: { report: RestoreReport }): ReactElement {
 }
 
 function UnmatchedSourceRow({ source }: { source: UnmatchedSource }): ReactElement {
-	const { t } = useTranslation(["backup", "common"]);
+	const { t } = useTranslation(["backup", "common", "sources"]);
 	const isConnected = useObservable(useServices().sources.list, (sources) =>
 		sources.some(({ id }) => id === source.id),
 	);
 	const isLocal = source.id === LOCAL_SOURCE_ID;
-	const remoteIcon = isCloudProvider(source.provider) ? Cloud : Driver2;
+	const serverProvider = SERVER_PROVIDERS.find((provider) => provider === source.provider);
+	const remoteIcon = serverProvider ? Driver2 : Cloud;
 	return (
 		<SettingRow
 			icon={isLocal ? Mobile : remoteIcon}
 			title={isLocal ? t("common:thisPhone") : source.displayName}
 			subtitle={joinDetails(
+				serverProvider && t(`sources:providers.${serverProvider}`),
 				t("common:songCount", { count: source.trackCount }),
 				t(isConnected ? "report.connected" : "report.notConnected"),
 			)}

@@ -12,7 +12,7 @@ import { PAYWALL_HREF, RESTORE_REPORT_HREF } from "./routes";
 export interface BackupActions {
 	startBackup: () => void;
 	startRestore: () => void;
-	/** The failure of the last action. */
+	/** The failure of the last action. A cancellation is none. */
 	error: Error | null;
 	retryAction: () => void;
 }
@@ -77,7 +77,7 @@ export function useBackupActions(): BackupActions {
 	return {
 		startBackup,
 		startRestore: () => mutate(runRestore),
-		error,
+		error: error instanceof CancelledError ? null : error,
 		retryAction: () => variables && mutate(variables),
 	};
 }
