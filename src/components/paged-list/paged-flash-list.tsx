@@ -24,7 +24,7 @@ interface PagedFlashListProps<Item> {
 	/** An inline EmptyState. */
 	emptyState: ReactElement;
 	/** Returns the fast scroller's label for an item, such as its initial. */
-	getScrollLabel?: (item: Item) => string;
+	getScrollLabel?: (item: Item) => string | null;
 	columnCount?: number;
 }
 
@@ -99,18 +99,22 @@ export function PagedFlashList<Item>({
 					renderLabel={(fraction) =>
 						getScrollLabel && (
 							<PagedItem source={source} index={Math.round(fraction * (indexes.length - 1))}>
-								{(item) => (
-									<View style={styles.label}>
-										<Text variant="resourceTitle" color="onFilled" numberOfLines={1} isCentered>
-											{item === undefined ? "…" : getScrollLabel(item)}
-										</Text>
-									</View>
-								)}
+								{(item) => <ScrollLabel text={item === undefined ? "…" : getScrollLabel(item)} />}
 							</PagedItem>
 						)
 					}
 				/>
 			)}
+		</View>
+	);
+}
+
+function ScrollLabel({ text }: { text: string | null }): ReactElement | null {
+	return text === null ? null : (
+		<View style={styles.label}>
+			<Text variant="resourceTitle" color="onFilled" numberOfLines={1} isCentered>
+				{text}
+			</Text>
 		</View>
 	);
 }

@@ -78,7 +78,13 @@ const styles = StyleSheet.create((theme) => ({
 		alignItems: "center",
 		paddingHorizontal: theme.space(0.5),
 	},
-	title: { flexShrink: 1 },
-	side: { flexGrow: 1, minWidth: TOUCH_TARGET_SIZE, flexDirection: "row", alignItems: "center" },
+	title: { maxWidth: "64%" },
+	side: {
+		flexGrow: 1,
+		flexBasis: 0,
+		minWidth: TOUCH_TARGET_SIZE,
+		flexDirection: "row",
+		alignItems: "center",
+	},
 	trailingSide: { justifyContent: "flex-end" },
 }));

@@ -15,11 +15,11 @@ function getInitial(text: string): string {
 	return /\d/.test(initial) ? "#" : initial.toUpperCase();
 }
 
-/** Returns the fast scroller's label. Where the sorted value is unknown it is the title's initial. */
+/** Returns the fast scroller's label. It is null where the item lacks the sorted value. */
 export function getScrollLabel(
 	field: SortField,
 	{ title, artist, year, addedAt, playCount }: SortedValues,
-): string {
+): string | null {
 	switch (field) {
 		case "title":
 			return getInitial(title);
@@ -28,8 +28,8 @@ export function getScrollLabel(
 		case "year":
 			return String(year ?? "–");
 		case "dateAdded":
-			return addedAt === undefined ? getInitial(title) : formatDate(addedAt);
+			return addedAt === undefined ? null : formatDate(addedAt);
 		case "playCount":
-			return playCount === undefined ? getInitial(title) : formatCount(playCount);
+			return playCount === undefined ? null : formatCount(playCount);
 	}
 }
