@@ -17,6 +17,28 @@ const BUILD_TOOL_PATTERN = new RegExp(
 	].join("|"),
 );
 
+/** The audio decoder's native dependencies, which the lock file does not list. */
+const NATIVE_LIBRARIES = [
+	{
+		name: "FFmpegKit",
+		license: "LGPL-3.0",
+		text: [
+			"On Android, Tunebrook uses FFmpegKit 6.1.4 and the FFmpeg libraries, under the GNU Lesser General Public License, version 3.",
+			"Source code: https://github.com/JamaisMagic/ffmpeg-kit-16KB",
+			"License: https://www.gnu.org/licenses/lgpl-3.0.html",
+		].join("\n\n"),
+	},
+	{
+		name: "MobileVLCKit",
+		license: "LGPL-2.1",
+		text: [
+			"On iOS, Tunebrook uses MobileVLCKit 3.7.2 by VideoLAN, under the GNU Lesser General Public License, version 2.1.",
+			"Source code: https://code.videolan.org/videolan/VLCKit",
+			"License: https://www.gnu.org/licenses/old-licenses/lgpl-2.1.html",
+		].join("\n\n"),
+	},
+];
+
 interface LockedPackage {
 	license?: string;
 	dependencies?: Record<string, string>;
@@ -66,13 +88,14 @@ function readLicenseText(packagePath: string): string {
 		.join("\n\n");
 }
 
-const entries = [...findShippedPackages()]
+const packageEntries = [...findShippedPackages()]
 	.sort(([leftName], [rightName]) => (leftName < rightName ? -1 : 1))
 	.map(([name, path]) => ({
 		name,
 		license: lockedPackages[path]?.license ?? "",
 		text: readLicenseText(path),
 	}));
+const entries = [...NATIVE_LIBRARIES, ...packageEntries];
 const texts = [...new Set(entries.map((entry) => entry.text))];
 const packages = entries.map(({ text, ...entry }) => ({
 	...entry,
