@@ -79,7 +79,7 @@ export function FastScroller({
 						<View
 							accessible
 							collapsable={false}
-							role="slider"
+							accessibilityRole="adjustable"
 							aria-label={t("fastScroller")}
 							aria-valuemin={0}
 							aria-valuemax={100}
