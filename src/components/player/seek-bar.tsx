@@ -71,7 +71,8 @@ export function SeekBar({ caption }: { caption?: string }): ReactElement {
 		<View>
 			<View
 				accessible
-				role="slider"
+				// iOS derives no adjustable trait from role="slider".
+				accessibilityRole="adjustable"
 				aria-label={t("position")}
 				aria-valuemin={0}
 				aria-valuemax={durationSeconds}

@@ -3,12 +3,15 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { ReorderableList } from "~/components/reorderable-list";
 import type { Queue } from "~/core/playback/queue";
+import { useScreenInsets } from "~/state/layout";
 import { useServices } from "~/state/services";
 import { QueueRow } from "./queue-row";
 
 const MINIMUM_ROW_HEIGHT = 66;
 const ROW_TEXT_HEIGHT = 40;
 const ROW_SPACING = 16;
+/** The title and summary above the list, at the default text size. */
+const PAGE_HEADER_HEIGHT = 92;
 /** In screens, including the visible one. */
 const RENDER_WINDOW_SIZE = 5;
 
@@ -21,11 +24,11 @@ export function QueueList({ queue }: { queue: Queue }): ReactElement {
 		MINIMUM_ROW_HEIGHT,
 		Math.ceil(ROW_TEXT_HEIGHT * fontScale) + ROW_SPACING,
 	);
-	const screenRowCount = Math.ceil(windowHeight / rowHeight);
+	const insets = useScreenInsets();
+	const viewportHeight = windowHeight - insets.top - insets.bottom - PAGE_HEADER_HEIGHT;
 	// The list renders nothing before its initial index until it scrolls, which a short one cannot.
-	const [initialIndex] = useState(() =>
-		Math.max(0, Math.min(queue.currentIndex - 1, queue.entryIds.length - screenRowCount + 3)),
-	);
+	const canScroll = queue.entryIds.length * rowHeight > viewportHeight;
+	const [initialIndex] = useState(canScroll ? Math.max(0, queue.currentIndex - 1) : 0);
 	return (
 		<ReorderableList
 			data={queue.entryIds as number[]}
@@ -35,7 +38,7 @@ export function QueueList({ queue }: { queue: Queue }): ReactElement {
 			}
 			getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
 			initialScrollIndex={initialIndex}
-			initialNumToRender={screenRowCount}
+			initialNumToRender={Math.ceil(viewportHeight / rowHeight) + 1}
 			windowSize={RENDER_WINDOW_SIZE}
 			onMove={(fromIndex, toIndex) =>
 				playback.moveQueueEntry(queue.entryIds[fromIndex] as number, toIndex)

@@ -56,26 +56,20 @@ export const SampleCard = memo(function SampleCard({
 		<View aria-hidden={!isCurrent} style={[styles.card, { height }, padding]}>
 			<TrackBackdrop track={track} />
 			<View style={styles.content(isShortWindow)}>
-				<SquareSlot>
-					{(size) => (
-						<Pressable
-							aria-label={t(isAudible ? "pause" : "play", { title: track.title })}
-							onPress={togglePlayback}
-							style={styles.cover}
-						>
-							<TrackCover track={track} size={size} hasShadow />
-							{isCurrent && (!isAudible || isBuffering) && (
-								<View style={styles.badge}>
-									{isAudible ? (
-										<BufferingRing diameter={40} color="onCover" />
-									) : (
-										<Icon icon={PlayGlyph} size={32} color="onCover" />
-									)}
-								</View>
-							)}
-						</Pressable>
-					)}
-				</SquareSlot>
+				<Pressable
+					aria-label={t(isAudible ? "pause" : "play", { title: track.title })}
+					onPress={togglePlayback}
+					style={styles.cover}
+				>
+					<SquareSlot>
+						{(size) => (
+							<>
+								<TrackCover track={track} size={size} hasShadow />
+								{isCurrent && (!isAudible || isBuffering) && <StateBadge isBuffering={isAudible} />}
+							</>
+						)}
+					</SquareSlot>
+				</Pressable>
 				<TrackHeading track={track} />
 				<View style={styles.progressTrack}>{(isSampling || isFullTrack) && <ProgressFill />}</View>
 				{isFullTrack ? (
@@ -100,6 +94,18 @@ export const SampleCard = memo(function SampleCard({
 		</View>
 	);
 });
+
+function StateBadge({ isBuffering }: { isBuffering: boolean }): ReactElement {
+	return (
+		<View style={styles.badge}>
+			{isBuffering ? (
+				<BufferingRing diameter={40} color="onCover" />
+			) : (
+				<Icon icon={PlayGlyph} size={32} color="onCover" />
+			)}
+		</View>
+	);
+}
 
 function ProgressFill(): ReactElement {
 	const { t } = useTranslation("samples");
@@ -126,7 +132,7 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: theme.space(3),
 		paddingBottom: theme.space(isShortWindow ? 2 : 4),
 	}),
-	cover: { alignItems: "center", justifyContent: "center" },
+	cover: { flex: 1 },
 	badge: {
 		position: "absolute",
 		width: BADGE_DIAMETER,
