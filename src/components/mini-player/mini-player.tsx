@@ -55,13 +55,13 @@ function DraggableMiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactE
 	);
 	const bottom = insets.bottom + TAB_BAR_HEIGHT;
 	const travelDistance = useSafeAreaFrame().height - insets.top - bottom - height;
-	const { gesture, elevation, isMoving } = useEdgeSnap(edge, travelDistance, moveToEdge);
+	const { gesture, elevation, isDragging } = useEdgeSnap(edge, travelDistance, moveToEdge);
 	const positionStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: -elevation.value * travelDistance }],
 	}));
 	// The bar follows the finger, so the release of a drag is still inside its press area.
 	const openPlayer = (): void => {
-		if (!isMoving.get()) {
+		if (!isDragging.get()) {
 			router.navigate("/player");
 		}
 	};

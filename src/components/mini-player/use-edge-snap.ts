@@ -10,14 +10,15 @@ type Edge = Settings["miniPlayerEdge"];
 const DRAG_ACTIVATION_DISTANCE = 10;
 /** A flick counts as the distance that it would cover in this time. */
 const FLICK_PROJECTION_SECONDS = 0.25;
-const EDGE_SPRING = { ...SNAP_SPRING, overshootClamping: true };
+/** Critically damped, so that the bar never overshoots into the tab bar or the status bar. */
+const EDGE_SPRING = { ...SNAP_SPRING, damping: 2 * Math.sqrt(SNAP_SPRING.stiffness) };
 
 interface EdgeSnap {
 	gesture: PanGesture;
 	/** 0 at the bottom edge and 1 at the top edge. */
 	elevation: SharedValue<number>;
-	/** True from the start of a drag until the bar rests. */
-	isMoving: SharedValue<boolean>;
+	/** True from the start of a drag until the frame after its release. */
+	isDragging: SharedValue<boolean>;
 }
 
 /** `travelDistance` is the distance between the two resting positions, in points. */
@@ -28,7 +29,7 @@ export function useEdgeSnap(
 ): EdgeSnap {
 	const restingElevation = edge === "top" ? 1 : 0;
 	const elevation = useSharedValue(restingElevation);
-	const isMoving = useSharedValue(false);
+	const isDragging = useSharedValue(false);
 	useEffect(() => {
 		elevation.set(withSpring(restingElevation, EDGE_SPRING));
 	}, [elevation, restingElevation]);
@@ -37,17 +38,18 @@ export function useEdgeSnap(
 		() =>
 			Gesture.Pan()
 				.activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-				.onStart(() => isMoving.set(true))
+				.onStart(() => isDragging.set(true))
 				.onChange(({ changeY }) => {
 					elevation.set(clamp(elevation.get() - changeY / travelDistance, 0, 1));
 				})
 				.onEnd(({ velocityY }) => {
 					const flickElevation = (-velocityY * FLICK_PROJECTION_SECONDS) / travelDistance;
 					const isTop = elevation.get() + flickElevation > 0.5;
-					elevation.set(withSpring(isTop ? 1 : 0, EDGE_SPRING, () => isMoving.set(false)));
+					elevation.set(withSpring(isTop ? 1 : 0, EDGE_SPRING));
+					requestAnimationFrame(() => isDragging.set(false));
 					scheduleOnRN(onDrop, isTop ? "top" : "bottom");
 				}),
-		[elevation, isMoving, travelDistance, onDrop],
+		[elevation, isDragging, travelDistance, onDrop],
 	);
-	return { gesture, elevation, isMoving };
+	return { gesture, elevation, isDragging };
 }
