@@ -65,6 +65,7 @@ const config: ExpoConfig = {
 	},
 	plugins: [
 		"expo-router",
+		"./plugins/with-apple-surfaces.ts",
 		// An app that is built with Xcode 27 must use the scene life cycle.
 		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		[
@@ -88,6 +89,7 @@ const config: ExpoConfig = {
 		["react-native-permissions", { iosPermissions: ["Microphone"] }],
 		// Declares background audio. The plugin of react-native-video would add a second media service.
 		"expo-media-control",
+		"./plugins/with-android-widgets.ts",
 		"./plugins/with-background-downloads.ts",
 		"./plugins/with-network-security.ts",
 		"./plugins/with-storage-rules.ts",
