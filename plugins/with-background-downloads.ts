@@ -12,6 +12,8 @@ const COMPLETION_HANDLER = `
     completionHandler: @escaping () -> Void
   ) {
     RNBackgroundDownloader.setCompletionHandlerWithIdentifier(identifier, completionHandler: completionHandler)
+    // No scene connects on a background launch, and the downloader runs inside React Native.
+    startReactHost()
   }
 `;
 

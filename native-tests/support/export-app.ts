@@ -1,9 +1,13 @@
-import { readdir, readFile } from "node:fs/promises";
+import { mkdir, readdir, readFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { type BuildVariables, runExpo } from "./run-command";
 
 /** React Native ships the Hermes compiler for Linux only as an x64 program. */
 export const CAN_COMPILE_BYTECODE = !(process.platform === "linux" && process.arch === "arm64");
+
+/** Metro's cache is in TMPDIR and holds inlined build variables, so real builds must not share it. */
+const CACHE_DIRECTORY = join(tmpdir(), "tunebrook-test-export");
 
 export interface ExportedBundle {
 	bytes: Buffer;
@@ -12,13 +16,14 @@ export interface ExportedBundle {
 }
 
 export async function exportApp(outputDirectory: string, variables: BuildVariables): Promise<void> {
+	await mkdir(CACHE_DIRECTORY, { recursive: true });
 	await runExpo(
 		[
 			...["export", "--platform", "android", "--platform", "ios", "--source-maps"],
 			...["--max-workers", "2", "--output-dir", outputDirectory],
 			...(CAN_COMPILE_BYTECODE ? [] : ["--no-bytecode"]),
 		],
-		{ variables },
+		{ variables: { ...variables, TMPDIR: CACHE_DIRECTORY } },
 	);
 }
 
