@@ -12,6 +12,7 @@ import { redirectStationPlaylists, redirectStationStreams } from "../fakes/redir
 import { rejectRequestsWhenOffline } from "../fakes/reject-requests-when-offline";
 import { watchIcyMetadata } from "../fakes/watch-icy-metadata";
 import { backendUrl, callBackend, createRemoteAdapter } from "./backend-client";
+import { BrowserAudioRecorder } from "./browser-audio-recorder";
 import { HtmlAudioEngine } from "./html-audio-engine";
 import { popupOAuthBrowser, previewDevice } from "./preview-device";
 import { type BackendDescription, OAUTH_REDIRECT_ROUTE } from "./preview-protocol";
@@ -49,6 +50,7 @@ export async function createPreviewPlatform(): Promise<Platform> {
 		imageTools: previewImageTools,
 		audioEngine: redirectStationStreams(audioEngine, fakeRadioUrl),
 		audioDecoder: createRemoteAdapter<AudioDecoder>("audioDecoder", {}),
+		audioRecorder: new BrowserAudioRecorder(previewFileSystem),
 		mediaSession: new FakeMediaSession(),
 		downloader: new FakeDownloader({
 			fileSystem: previewFileSystem,

@@ -17,6 +17,7 @@ import { MemoryKeyValueStore, MemorySecureStore } from "../fakes/memory-stores";
 import { redirectStationPlaylists, redirectStationStreams } from "../fakes/redirect-stations";
 import { createNodeHttpClient } from "../node/create-node-http-client";
 import { FakeAudioEngine } from "../node/fake-audio-engine";
+import { FakeAudioRecorder } from "../node/fake-audio-recorder";
 import { NodeAudioDecoder } from "../node/node-audio-decoder";
 import { NodeFileSystem } from "../node/node-file-system";
 import { NodeImageTools } from "../node/node-image-tools";
@@ -39,6 +40,7 @@ export class TestDevice {
 	readonly configuration: Configuration;
 	readonly fileSystem: NodeFileSystem;
 	readonly imageTools: NodeImageTools;
+	readonly audioRecorder: FakeAudioRecorder;
 	readonly downloader: FakeDownloader;
 	readonly databasePath: string;
 	musicStorage: NodeMusicStorage;
@@ -61,6 +63,7 @@ export class TestDevice {
 		});
 		this.fileSystem = new NodeFileSystem(join(directory, "app"));
 		this.imageTools = new NodeImageTools(this.fileSystem);
+		this.audioRecorder = new FakeAudioRecorder(this.fileSystem);
 		this.musicStorage = new NodeMusicStorage(join(directory, "phone"), "Music");
 		this.downloader = new FakeDownloader({
 			fileSystem: this.fileSystem,
@@ -104,6 +107,7 @@ export class TestDevice {
 			imageTools: this.imageTools,
 			audioEngine: redirectStationStreams(this.audioEngine, this.server.radio.url),
 			audioDecoder: new NodeAudioDecoder(),
+			audioRecorder: this.audioRecorder,
 			mediaSession: this.mediaSession,
 			downloader: this.downloader,
 			httpClient: this.httpClient,

@@ -5,6 +5,8 @@ import {
 	createDownloadServices,
 	type DownloadServices,
 } from "./downloads/create-download-services";
+import { BatchEnricher } from "./enrichment/batch-enricher";
+import { SongIdentifier } from "./enrichment/song-identifier";
 import type { Platform } from "./platform";
 import { createPlayback, type PlaybackServices } from "./playback/create-playback";
 import { RadioService } from "./radio/radio-service";
@@ -18,6 +20,8 @@ export interface Services
 		BackupServices {
 	api: ApiClient;
 	radio: RadioService;
+	songIdentifier: SongIdentifier;
+	batchEnricher: BatchEnricher;
 }
 
 /** Resolves without any network request, so the app opens even when no source answers. */
@@ -28,9 +32,21 @@ export async function createServices(platform: Platform): Promise<Services> {
 	const playbackServices = await createPlayback({ ...base, ...downloadServices });
 	const radio = new RadioService({ ...base, ...playbackServices, api });
 	const backupServices = await createBackupServices({ ...base, api });
+	const songIdentifier = new SongIdentifier({ ...base, ...playbackServices, api });
+	const batchEnricher = new BatchEnricher({ ...base, api });
+	runInBackground("Deleting a leftover recording", songIdentifier.deleteLeftoverRecording());
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
 	startSourceRefresh(base);
-	return { ...base, ...downloadServices, ...playbackServices, ...backupServices, api, radio };
+	return {
+		...base,
+		...downloadServices,
+		...playbackServices,
+		...backupServices,
+		api,
+		radio,
+		songIdentifier,
+		batchEnricher,
+	};
 }

@@ -5,6 +5,7 @@ import { DeviceStorage } from "../../modules/device-storage";
 import { FallbackDecoder } from "../../modules/fallback-decoder";
 import { appLifecycle } from "./app-lifecycle";
 import { NativeAudioEngine } from "./audio-engine";
+import { NativeAudioRecorder } from "./audio-recorder";
 import { clock } from "./clock";
 import { createConfiguration } from "./configuration";
 import { NativeDownloader } from "./downloader";
@@ -42,6 +43,7 @@ export async function createNativePlatform(): Promise<Platform> {
 		imageTools: new NativeImageTools(fileSystem),
 		audioEngine: new NativeAudioEngine(),
 		audioDecoder: FallbackDecoder,
+		audioRecorder: new NativeAudioRecorder(fileSystem),
 		mediaSession: new NativeMediaSession(),
 		downloader: new NativeDownloader(),
 		httpClient: createHttpClient(),

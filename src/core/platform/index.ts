@@ -1,6 +1,7 @@
 import type { AxiosInstance } from "axios";
 import type { AudioDecoder } from "./audio-decoder";
 import type { AudioEngine } from "./audio-engine";
+import type { AudioRecorder } from "./audio-recorder";
 import type { BillingFactory } from "./billing";
 import type { Configuration } from "./configuration";
 import type {
@@ -31,6 +32,7 @@ export interface Platform {
 	imageTools: ImageTools;
 	audioEngine: AudioEngine;
 	audioDecoder: AudioDecoder;
+	audioRecorder: AudioRecorder;
 	mediaSession: MediaSession;
 	downloader: Downloader;
 	httpClient: AxiosInstance;

@@ -50,6 +50,7 @@ export function RootLayout(): ReactElement {
 					<Stack.Screen name="queue" options={FULL_SCREEN_MODAL_OPTIONS} />
 					<Stack.Screen name="lyrics" options={FULL_SCREEN_MODAL_OPTIONS} />
 					<Stack.Screen name="edit-lyrics/[trackId]" options={FULL_SCREEN_MODAL_OPTIONS} />
+					<Stack.Screen name="tags/[trackId]" options={FULL_SCREEN_MODAL_OPTIONS} />
 				</Stack>
 			</View>
 			{isOnboarding && <Onboarding />}

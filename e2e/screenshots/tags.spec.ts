@@ -1,0 +1,96 @@
+import { expect, test } from "../support/microphone-fixtures";
+import {
+	getField,
+	openEnrichment,
+	openTagEditor,
+	pickCover,
+	searchLibrary,
+} from "../support/tag-helpers";
+import { captureScreen } from "./capture-screen";
+
+const IDENTIFICATION_TIMEOUT_MS = 90_000;
+const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
+
+test.beforeEach(async ({ app }) => {
+	await app.launch();
+	await app.scanPhone();
+});
+
+test("tag editor", async ({ app, page }) => {
+	await openTagEditor(app, "Café del Mar");
+	await captureScreen(page, "tags-editor");
+
+	await pickCover(app, "teal");
+	await expect(app.getButton("Use original cover")).toBeVisible();
+	await captureScreen(page, "tags-custom-cover");
+
+	await app.getButton("Look up online").click();
+	await expect(page.getByText("Choose the match to fill in")).toBeVisible();
+	await captureScreen(page, "tags-lookup");
+	await app.getButton("Cancel").click();
+
+	await getField(app, "Year").fill("3000");
+	await getField(app, "Track number").fill("0");
+	await app.getButton("Save").click();
+	await page.getByText("Enter a year").scrollIntoViewIfNeeded();
+	await captureScreen(page, "tags-invalid");
+
+	await getField(app, "Year").fill("2001");
+	await getField(app, "Track number").fill("1");
+	await app.getButton("Save").click();
+	await expect(app.getButton("Write to file")).toBeVisible();
+	await captureScreen(page, "tags-write-file");
+});
+
+test("identification", async ({ app, page }) => {
+	await searchLibrary(app, "track07");
+	await openTagEditor(app, "track07");
+	await page.evaluate(() => {
+		window.tunebrook.device.permissions.answer = "denied";
+	});
+	await app.getButton("Identify by listening").click();
+	await expect(app.getButton("Open settings")).toBeVisible();
+	await captureScreen(page, "identify-denied");
+
+	await page.evaluate(() => {
+		window.tunebrook.device.permissions.answer = "granted";
+	});
+	await app.getButton("Retry").click();
+	await expect(app.getButton("Apply")).toBeVisible({ timeout: IDENTIFICATION_TIMEOUT_MS });
+	await captureScreen(page, "identify-match");
+
+	// Without timers the recording lasts until it is cancelled.
+	await page.evaluate(() => window.tunebrook.device.clock.stopTimers());
+	await app.getButton("Listen again").click();
+	await expect(page.getByText("Listening…")).toBeVisible();
+	await page.waitForTimeout(3000);
+	await captureScreen(page, "identify-listening");
+	await app.getButton("Cancel").click();
+
+	await app.setNetwork("none");
+	await app.getButton("Identify by listening").click();
+	await expect(app.sheet.getByText("You're offline")).toBeVisible();
+	await captureScreen(page, "identify-offline");
+});
+
+test("batch enrichment", async ({ app, page }) => {
+	await openEnrichment(app, "Formes");
+	await expect(app.getButton("Start")).toBeVisible();
+	await captureScreen(page, "enrich-setup");
+
+	const secondLookup = Promise.withResolvers<void>();
+	await page.route(/\/lookup\?title=Triangle/, async (route) => {
+		await secondLookup.promise;
+		await route.fulfill({ status: 503, headers: CORS_HEADERS });
+	});
+	await page.route(/\/lookup\?title=Ligne/, (route) =>
+		route.fulfill({ json: { matches: [], ambiguous: false }, headers: CORS_HEADERS }),
+	);
+	await app.getButton("Start").click();
+	await expect(page.getByText("1/3")).toBeVisible();
+	await captureScreen(page, "enrich-running");
+
+	secondLookup.resolve();
+	await expect(page.getByText("3/3")).toBeVisible();
+	await captureScreen(page, "enrich-finished");
+});

@@ -1,0 +1,1 @@
+export { EnrichPage as default } from "~/pages/enrich/enrich-page";

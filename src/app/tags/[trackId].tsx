@@ -1,0 +1,1 @@
+export { TagEditorPage as default } from "~/pages/tags/tag-editor-page";
