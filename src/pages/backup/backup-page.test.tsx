@@ -135,6 +135,16 @@ test("an expired subscription states the restore deadline, and renewing returns 
 	expect(screen.queryByText("Never lose a playlist")).toBeNull();
 });
 
+test("a subscription that ends while Backup is open leads to the Paywall", async () => {
+	await openBackup(/Active until/);
+	fixture.account.subscriptionExpiresAt = Date.now() - DAY_MS;
+
+	await pressButton("Back up now");
+	await pressButton("Subscribe");
+
+	expect(await screen.findByText("Cloud Backup is on")).toBeOnTheScreen();
+});
+
 test("30 days after expiry, Restore is disabled", async () => {
 	fixture.storeDocument(format1Document);
 	fixture.account.subscriptionExpiresAt = Date.now() - 31 * DAY_MS;

@@ -21,6 +21,8 @@ function describeRejection({ status, code, retryAfterMs }: ApiRejection): string
 			return t("errors.invalidCode");
 		case "UNAUTHORIZED":
 			return t("errors.signedOut");
+		case "SUBSCRIPTION_REQUIRED":
+			return t("paywall.notFound");
 		case "SUBSCRIPTION_EXPIRED":
 			return t("errors.subscriptionExpired");
 		case "BACKUP_NOT_FOUND":

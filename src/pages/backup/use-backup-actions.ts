@@ -53,16 +53,14 @@ export function useBackupActions(): BackupActions {
 				onReplace: () => mutate(() => runBackup(meta)),
 			});
 		} catch (failure) {
-			const isUnsubscribed = hasApiErrorCode(
-				failure,
-				"SUBSCRIPTION_REQUIRED",
-				"SUBSCRIPTION_EXPIRED",
-			);
+			// The Paywall closes itself while the last known entitlement is active, so verify comes first.
+			const isUnsubscribed =
+				hasApiErrorCode(failure, "SUBSCRIPTION_REQUIRED", "SUBSCRIPTION_EXPIRED") &&
+				!(await subscription.verify())?.active;
 			if (!isUnsubscribed || !navigation.isFocused()) {
 				throw failure;
 			}
 			router.navigate(PAYWALL_HREF);
-			await subscription.verify();
 		}
 	};
 
