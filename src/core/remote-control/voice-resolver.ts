@@ -91,19 +91,22 @@ export class VoiceResolver {
 		return matches.find(({ score }) => score === bestScore);
 	}
 
-	/** Searches with and without the stop words: "and" can be "&" in a name. */
+	/** Omits the stop words, since "and" can be "&" in a name, unless the results then overflow. */
 	private async listCandidates(
 		{ name, artist }: Interpretation,
 		searches: SearchCache,
 	): Promise<Candidate[]> {
-		const text = `${name} ${artist}`.trim();
-		const results = [...new Set([text, this.listKeywords(text).join(" ")])].map((query) => {
+		const runSearch = (query: string): Promise<Candidate[]> => {
 			const search =
 				searches.get(query) ?? findCandidates(this.dependencies, query, SEARCH_OPTIONS);
 			searches.set(query, search);
 			return search;
-		});
-		return (await Promise.all(results)).flat();
+		};
+		const text = `${name} ${artist}`.trim();
+		const candidates = await runSearch(this.listKeywords(text).join(" "));
+		return candidates.length < SEARCH_OPTIONS.limit
+			? candidates
+			: [...(await runSearch(text)), ...candidates];
 	}
 
 	private scoreCandidate(candidate: Candidate, interpretation: Interpretation): number {
