@@ -1,6 +1,6 @@
 import express, { type Request, type Response, type Router } from "express";
 import type { FakeProvider, FakeProviderOptions } from "../fake-provider";
-import { sendBody } from "../send-content";
+import { sendTranscode } from "../media/media-responses";
 import { createConsentRouter } from "./consent-page";
 import { FakeCloudAccount } from "./fake-cloud-account";
 import { type FakeNode, ROOT_ID } from "./fake-file-tree";
@@ -52,7 +52,7 @@ function createApiRouter(account: FakeCloudAccount): Router {
 		return { result: 0, metadata: { ...describeNode(directory, request), contents } };
 	}
 
-	function createLink(request: Request, kind: "file" | "audio"): object {
+	function createLink(request: Request, pathPrefix: string): object {
 		if (request.query.fileid === undefined) {
 			return ERRORS.noFileId;
 		}
@@ -63,7 +63,7 @@ function createApiRouter(account: FakeCloudAccount): Router {
 		return {
 			result: 0,
 			hosts: [CONTENT_HOSTNAME],
-			path: `/${kind}/${account.issueLinkKey(node.file)}/${encodeURIComponent(node.name)}`,
+			path: `/${pathPrefix}/${account.issueLinkKey(node.file)}/${encodeURIComponent(node.name)}`,
 			expires: formatTime(Date.now() + LINK_LIFETIME_MS, request),
 		};
 	}
@@ -85,7 +85,7 @@ function createApiRouter(account: FakeCloudAccount): Router {
 		.get("/getaudiolink", (request, response) => {
 			const bitrateKbps = Number(request.query.abitrate ?? 192);
 			if (bitrateKbps >= 16 && bitrateKbps <= 320) {
-				response.json(createLink(request, "audio"));
+				response.json(createLink(request, `audio/${bitrateKbps}`));
 			} else {
 				// The reference gives the range, but no result code for a value outside it.
 				response.sendStatus(400);
@@ -95,13 +95,15 @@ function createApiRouter(account: FakeCloudAccount): Router {
 
 function createContentRouter(account: FakeCloudAccount): Router {
 	const router = createLinkRouter(account, { path: "/file/:linkKey/:name", expiredStatus: 410 });
-	// A transcode has the original's bytes, and the headers of an MP3 of unknown length.
-	return router.get("/audio/:linkKey/:name", (request, response) => {
+	return router.get("/audio/:bitrateKbps/:linkKey/:name", async (request, response) => {
 		const file = account.findLinkedFile(request.params.linkKey);
 		if (file === null) {
 			response.sendStatus(410);
 		} else {
-			sendBody(response.type("mp3"), file.bytes);
+			await sendTranscode(response, file.bytes, {
+				bitrateKbps: Number(request.params.bitrateKbps),
+				startSeconds: Number(request.query.start ?? 0),
+			});
 		}
 	});
 }

@@ -1,4 +1,5 @@
 import { createLocator, useCloudFixture } from "@dev/servers/cloud/use-cloud-fixture";
+import { createMp3 } from "@dev/testing/audio-fixtures";
 
 const getFixture = useCloudFixture();
 
@@ -23,6 +24,9 @@ test.each([4000, 5002])("result %d inside HTTP 200 is retried", async (result) =
 test("a transcode begins at the whole second before startMs", async () => {
 	const fixture = getFixture();
 	const { driver } = await fixture.connect("pCloud");
+	for (const file of fixture.server.getLibrary("pCloud").files) {
+		file.bytes = await createMp3({ durationMs: 63_000 });
+	}
 	const options = { maxBitrateKbps: 128, startMs: 61_900 };
 	const request = await driver.resolveStreamRequest(createLocator("1"), options);
 	expect(request).toMatchObject({ isTranscoded: true, startMs: 61_000 });
