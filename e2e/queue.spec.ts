@@ -1,0 +1,79 @@
+import type { AppDriver } from "./support/app-driver";
+import { expect, test } from "./support/fixtures";
+import { openPlayer, pauseAt, playTitles, readQueueTitles } from "./support/player-helpers";
+
+const TITLES = ["Café del Mar", "Cairn", "Apogee"];
+
+async function openQueue(app: AppDriver): Promise<void> {
+	await openPlayer(app);
+	await app.getButton("Queue").click();
+	await expect(app.getButton("Clear")).toBeVisible();
+}
+
+async function expectRows(app: AppDriver, titles: string[]): Promise<void> {
+	const rows = app.page.getByRole("button", { name: /^(?!Reorder).+, / });
+	await expect(rows).toHaveText(titles.map((title) => new RegExp(`^${title}`)));
+}
+
+test.beforeEach(async ({ app }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, TITLES);
+	await app.expectPlaying("Café del Mar");
+	await app.page.evaluate(() => window.tunebrook.services.playback.setRepeatMode("one"));
+});
+
+test("Acceptance check 3: Play next inserts after the current track, and a relaunch restores the queue paused", async ({
+	app,
+}) => {
+	const expectedTitles = ["Café del Mar", "Above the Treeline", "Cairn", "Apogee"];
+	await app.chooseMenuAction("Above the Treeline", "Play next");
+	await openQueue(app);
+	await expectRows(app, expectedTitles);
+
+	await app.launch();
+
+	await expect(app.getButton("Play")).toBeVisible();
+	await openQueue(app);
+	await expectRows(app, expectedTitles);
+	expect(await app.page.evaluate(() => window.tunebrook.services.playback.status.get())).toBe(
+		"paused",
+	);
+});
+
+test("a drag reorders, a swipe removes, Undo restores and a tap plays", async ({ app }) => {
+	await openQueue(app);
+
+	await app.drag(app.getButton("Reorder song 3"), { y: -70 });
+	await expectRows(app, ["Café del Mar", "Apogee", "Cairn"]);
+	await app.drag(app.getTrackRow("Apogee"), { x: -160 });
+	await expectRows(app, ["Café del Mar", "Cairn"]);
+	await app.getButton("Undo").click();
+	await expectRows(app, ["Café del Mar", "Apogee", "Cairn"]);
+	await app.expectPlaying("Café del Mar");
+	await app.getTrackRow("Cairn").click();
+
+	await app.expectPlaying("Cairn");
+	expect(await readQueueTitles(app)).toEqual(["Café del Mar", "Apogee", "Cairn"]);
+});
+
+test("a queue of 100,000 tracks opens at the current one and renders few rows", async ({
+	app,
+	page,
+}) => {
+	await page.evaluate(() => {
+		const { playback } = window.tunebrook.services;
+		const { trackIds } = playback.queue.get();
+		const manyIds = Array.from({ length: 100_000 }, (_, index) => Number(trackIds[index % 3]));
+		playback.playTracks(manyIds, { startIndex: 60_000 });
+	});
+	await pauseAt(app, 0);
+
+	await openQueue(app);
+
+	await expect(page.getByText("60,001 of 100,000")).toBeVisible();
+	await expect(app.getButton("Reorder song 60,001")).toBeInViewport();
+	expect(await page.getByRole("button", { name: /^Reorder/ }).count()).toBeLessThan(100);
+	await app.drag(app.getButton("Reorder song 60,001"), { y: 135 });
+	await expect(page.getByText("60,003 of 100,000")).toBeVisible();
+});
