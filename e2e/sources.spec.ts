@@ -24,6 +24,7 @@ async function scanAndPlay(app, backend, provider) {
 		.getLibrary(provider)
 		.files.find(({ path }) => /\.mp3$/.test(path));
 	await app.getButton("Save and scan").click();
+	await app.page.getByRole("button", { name: /scanned just now/ }).waitFor();
 	await app.getButton("Back").click();
 	await app.getTrackRow(tags.title).click();
 	await app.expectPlaying(tags.title);

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { CLOUD_PROVIDERS, SERVER_PROVIDERS } from "~/core/models/source";
 import { loadFakeFiles } from "../demo/load-fake-files";
-import { FakeOAuthBrowser } from "../fakes/fake-oauth-browser";
+import { FakeOAuthBrowser } from "../node/fake-oauth-browser";
 import { NodeAudioDecoder } from "../node/node-audio-decoder";
 import { NodeFileSystem } from "../node/node-file-system";
 import { NodeImageTools } from "../node/node-image-tools";

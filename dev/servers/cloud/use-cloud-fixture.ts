@@ -12,7 +12,7 @@ import type { DirectoryEntry } from "~/core/sources/file-tree/file-tree-driver";
 import type { CredentialStore } from "~/core/sources/source-client";
 import { createDevConfiguration } from "../../fakes/create-dev-configuration";
 import { FakeClock } from "../../fakes/fake-clock";
-import { FakeOAuthBrowser } from "../../fakes/fake-oauth-browser";
+import { FakeOAuthBrowser } from "../../node/fake-oauth-browser";
 import { FakeProvidersServer, type RecordedRequest } from "../fake-providers-server";
 
 export interface ConnectedDrive {

@@ -1,5 +1,6 @@
 import { createFakeFile } from "@dev/testing/audio-fixtures";
 import { connectFakeSource, findSong, scanPhoneFiles } from "@dev/testing/connect-fake-source";
+import { downloadTracks } from "@dev/testing/download-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 
 const getDevice = useTestDevice();
@@ -64,3 +65,30 @@ test("saved tags are searchable at once", async () => {
 	await services.library.saveTags(track.id, { ...track, title: "Quagga" });
 	expect((await services.search.search("quag")).tracks).toMatchObject([{ id: track.id }]);
 });
+
+test.each([false, true])(
+	"the song count follows every kind of change with isOfflineOnly=%s",
+	async (isOfflineOnly) => {
+		const device = getDevice();
+		const { library, scanner, sources } = device.services;
+		const list = {
+			kind: "songs",
+			sort: { field: "title", isDescending: false },
+			isOfflineOnly,
+		} as const;
+		const expectMatchingCount = async () =>
+			expect(await library.countTracks(list)).toBe((await library.listTrackIds(list)).length);
+		const files = await Promise.all(
+			[..."ABC"].map((title) => createFakeFile(`Music/${title}.mp3`)),
+		);
+		const sourceId = await connectFakeSource(device, "navidrome", files);
+		await expectMatchingCount();
+		await downloadTracks(device.services, [(await findSong(device.services, "A")).id]);
+		await expectMatchingCount();
+		device.server.getLibrary("navidrome").files = [files[2]];
+		await scanner.scan(sourceId);
+		await expectMatchingCount();
+		await sources.remove(sourceId, { shouldKeepDownloads: true });
+		await expectMatchingCount();
+	},
+);

@@ -56,7 +56,14 @@ export class LibraryService {
 		return readTracks(this.database, trackIds);
 	}
 
-	countTracks(list: TrackList): Promise<number> {
+	async countTracks(list: TrackList): Promise<number> {
+		if (list.kind === "songs") {
+			const row = await this.database.queryFirst<{ trackCount: number }>(
+				"SELECT iif(?, offline_count, listed_count) AS trackCount FROM track_counts",
+				[Number(list.isOfflineOnly)],
+			);
+			return row?.trackCount ?? 0;
+		}
 		const { from, parameters } = buildTrackListSql(list);
 		return queryCount(this.database, from, parameters);
 	}

@@ -115,6 +115,23 @@ CREATE TABLE artists (
 	is_offline INTEGER NOT NULL
 ) WITHOUT ROWID;
 
+-- One row, so that the Songs tab learns its length without scanning an index.
+CREATE TABLE track_counts (listed_count INTEGER NOT NULL, offline_count INTEGER NOT NULL);
+INSERT INTO track_counts VALUES (0, 0);
+
+CREATE TRIGGER count_after_insert AFTER INSERT ON tracks WHEN new.is_listed BEGIN
+	UPDATE track_counts SET listed_count = listed_count + 1, offline_count = offline_count + new.is_offline;
+END;
+
+CREATE TRIGGER count_after_delete AFTER DELETE ON tracks WHEN old.is_listed BEGIN
+	UPDATE track_counts SET listed_count = listed_count - 1, offline_count = offline_count - old.is_offline;
+END;
+
+CREATE TRIGGER count_after_update AFTER UPDATE OF source_id, download_state, missing_since ON tracks BEGIN
+	UPDATE track_counts SET listed_count = listed_count + new.is_listed - old.is_listed,
+		offline_count = offline_count + new.is_listed * new.is_offline - old.is_listed * old.is_offline;
+END;
+
 -- Triggers record the keys whose albums and artists rows refreshCollections must rebuild.
 CREATE TABLE stale_keys (
 	kind TEXT NOT NULL,

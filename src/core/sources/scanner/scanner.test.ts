@@ -98,10 +98,10 @@ test("tracks are listed while the scan still runs", async () => {
 	const statusesWithTracks = [];
 	services.sources.list.subscribe(([, source]) => {
 		if (source?.scanCounts.importedCount > 0) {
-			statusesWithTracks.push([source.status, source.scanCounts.importedCount < 300]);
+			statusesWithTracks.push([source.status, source.scanCounts.importedCount < 600]);
 		}
 	});
-	await connectFakeSource(getDevice(), "navidrome", await createFiles(300));
+	await connectFakeSource(getDevice(), "navidrome", await createFiles(600));
 	expect(statusesWithTracks[0]).toEqual(["scanning", true]);
 });
 

@@ -20,8 +20,8 @@ import {
 	storeTracks,
 } from "./track-store";
 
-/** Small batches keep JavaScript responsive, and show tracks while the scan runs. */
-const LISTED_TAGS_BATCH_SIZE = 250;
+/** Each batch is one transaction. Small ones show tracks early and let other writes through. */
+const LISTED_TAGS_BATCH_SIZE = 500;
 const FILE_TAGS_BATCH_SIZE = 64;
 const FILE_READ_CONCURRENCY = 16;
 
