@@ -2,11 +2,12 @@ import { SearchNormal1 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 import { SCREEN_MARGIN } from "~/theme/themes";
 import { CloseGlyph } from "./glyphs";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { useInputColors } from "./use-input-colors";
 
 interface SearchFieldProps {
 	/** The placeholder and the accessibility label. */
@@ -19,7 +20,7 @@ interface SearchFieldProps {
 /** Includes the screen margin. */
 export function SearchField({ label, ...props }: SearchFieldProps): ReactElement {
 	const { t } = useTranslation();
-	const { theme } = useUnistyles();
+	const inputColors = useInputColors();
 	return (
 		<View style={styles.box}>
 			<Icon icon={SearchNormal1} size={20} color="secondaryText" />
@@ -28,9 +29,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
 				role="searchbox"
 				aria-label={label}
 				placeholder={label}
-				placeholderTextColor={theme.colors.secondaryText}
-				selectionColor={theme.colors.accent}
-				keyboardAppearance={theme.isDark ? "dark" : "light"}
+				{...inputColors}
 				autoCapitalize="none"
 				autoCorrect={false}
 				returnKeyType="search"

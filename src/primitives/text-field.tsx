@@ -3,10 +3,11 @@ import { type ReactElement, type Ref, useState } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "~/theme/themes";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
+import { useInputColors } from "./use-input-colors";
 
 export interface TextFieldProps extends Omit<TextInputProps, "secureTextEntry"> {
 	label: string;
@@ -29,7 +30,7 @@ export function TextField({
 	...props
 }: TextFieldProps): ReactElement {
 	const { t } = useTranslation();
-	const { theme } = useUnistyles();
+	const inputColors = useInputColors();
 	const [isFocused, setIsFocused] = useState(false);
 	const [isRevealed, setIsRevealed] = useState(false);
 	const validBorderColor = isFocused ? "accent" : "outline";
@@ -40,9 +41,7 @@ export function TextField({
 				<TextInput
 					aria-label={label}
 					accessibilityHint={error ?? hint}
-					placeholderTextColor={theme.colors.secondaryText}
-					selectionColor={theme.colors.accent}
-					keyboardAppearance={theme.isDark ? "dark" : "light"}
+					{...inputColors}
 					secureTextEntry={isSecure && !isRevealed}
 					{...(isSecure && { autoCapitalize: "none", autoCorrect: false })}
 					{...props}
