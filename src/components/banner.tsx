@@ -7,6 +7,7 @@ import { Icon, type IconComponent } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { useIsOnline } from "~/state/device";
 import { type ColorName, TOUCH_TARGET_SIZE } from "~/theme/themes";
 
@@ -25,6 +26,7 @@ interface BannerProps {
 }
 
 export function Banner({ message, icon, tone = "neutral", action }: BannerProps): ReactElement {
+	useAnnouncement(tone === "error" ? message : undefined);
 	return (
 		<View role={tone === "error" ? "alert" : undefined} style={styles.banner(TONES[tone].fill)}>
 			{icon ? <Icon icon={icon} size={20} /> : <Spinner />}

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { ColorName } from "~/theme/themes";
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
+import { useAnnouncement } from "./use-announcement";
 import { useInputColors } from "./use-input-colors";
 
 export interface TextFieldProps extends Omit<TextInputProps, "secureTextEntry"> {
@@ -33,6 +34,7 @@ export function TextField({
 	const inputColors = useInputColors();
 	const [isFocused, setIsFocused] = useState(false);
 	const [isRevealed, setIsRevealed] = useState(false);
+	useAnnouncement(error);
 	const validBorderColor = isFocused ? "accent" : "outline";
 	return (
 		<View style={styles.field}>
@@ -66,7 +68,7 @@ export function TextField({
 				)}
 			</View>
 			{error ? (
-				<Text variant="secondary" color="error" role="alert" aria-live="polite">
+				<Text variant="secondary" color="error" role="alert">
 					{error}
 				</Text>
 			) : (

@@ -8,6 +8,7 @@ import { Button } from "~/primitives/button";
 import { Icon, type IconComponent } from "~/primitives/icon";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { formatBytes, formatRelativeTime, joinDetails } from "~/state/format";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
@@ -65,9 +66,10 @@ export function BackupCard({ checkState, actions }: BackupCardProps): ReactEleme
 	const { backup } = useServices();
 	const isBusy = useObservable(backup.operation) !== null;
 	const { title, detail, icon, isBackedUp } = useBackupStatus(checkState);
+	useAnnouncement(title);
 	return (
 		<Card isPadded>
-			<View aria-live="polite" style={styles.status}>
+			<View style={styles.status}>
 				<View style={styles.badge}>
 					{icon ? (
 						<Icon icon={icon} size={26} color={isBackedUp ? "accent" : "text"} />

@@ -12,6 +12,7 @@ import { Button } from "~/primitives/button";
 import { Skeleton } from "~/primitives/skeleton";
 import { Spinner } from "~/primitives/spinner";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { useServices } from "~/state/services";
 import { describeSignInError } from "./server-form";
 
@@ -42,6 +43,10 @@ function QuickConnect({ address, onFinish }: QuickConnectProps): ReactElement {
 			onFinish(approval.data);
 		}
 	}, [approval.data, onFinish]);
+	const errorMessage = approval.isError
+		? describeSignInError(approval.error, "jellyfin")
+		: undefined;
+	useAnnouncement(errorMessage);
 
 	return (
 		<>
@@ -50,7 +55,7 @@ function QuickConnect({ address, onFinish }: QuickConnectProps): ReactElement {
 				{approval.isError ? (
 					<>
 						<Text role="alert" color="error" isCentered style={styles.message}>
-							{describeSignInError(approval.error, "jellyfin")}
+							{errorMessage}
 						</Text>
 						<Button label={t("quickConnect.newCode")} onPress={() => approval.refetch()} />
 					</>
