@@ -1,6 +1,7 @@
 import { TickCircle, Warning2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
 import { i18n } from "~/i18n";
@@ -11,6 +12,7 @@ import { Text } from "./text";
 
 const CONFIRMATION_DURATION_MS = 3000;
 const ACTIONABLE_DURATION_MS = 6000;
+const KEYBOARD_GAP = 8;
 
 export interface ToastOptions {
 	isError?: boolean;
@@ -71,8 +73,16 @@ function ToastMessage({
 const toastConfig: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement {
+	// Toast's own `avoidKeyboard` works only on iOS, and an edge-to-edge Android window does not resize.
+	const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
 	return (
-		<Toast config={toastConfig} type="message" position="bottom" bottomOffset={bottomOffset} />
+		<Toast
+			config={toastConfig}
+			type="message"
+			position="bottom"
+			avoidKeyboard={false}
+			bottomOffset={Math.max(bottomOffset, keyboardHeight + KEYBOARD_GAP)}
+		/>
 	);
 }
 
