@@ -28,9 +28,14 @@ export function OverlayHost(): ReactElement {
 		return overlays;
 	}
 	// iOS presents a modal route in its own view controller, which covers the root view.
+	// FullWindowOverlay appends each new direct child, so a flattened wrapper puts sheets above the toast.
 	return (
 		<FullWindowOverlay unstable_accessibilityContainerViewIsModal={topSheet !== undefined}>
-			<GestureHandlerRootView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+			<GestureHandlerRootView
+				collapsable={false}
+				pointerEvents="box-none"
+				style={StyleSheet.absoluteFill}
+			>
 				{overlays}
 			</GestureHandlerRootView>
 		</FullWindowOverlay>
