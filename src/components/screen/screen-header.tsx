@@ -9,6 +9,9 @@ import { Text } from "~/primitives/text";
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { goBack } from "./navigation";
 
+/** A larger title runs under the buttons beside it. */
+const MAXIMUM_TITLE_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
 	title?: string;
 	/** "large" for the first screen of a tab, "back" for a pushed one, "close" for a modal. */
@@ -35,7 +38,7 @@ export function ScreenHeader({
 					role="heading"
 					variant="screenTitle"
 					numberOfLines={1}
-					maxFontSizeMultiplier={1.4}
+					maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
 					style={styles.largeTitle}
 				>
 					{title}
@@ -54,7 +57,14 @@ export function ScreenHeader({
 				/>
 			</View>
 			{title !== undefined && (
-				<Text role="heading" variant="section" numberOfLines={1} isCentered style={styles.title}>
+				<Text
+					role="heading"
+					variant="section"
+					numberOfLines={1}
+					maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+					isCentered
+					style={styles.title}
+				>
 					{title}
 				</Text>
 			)}
