@@ -6,6 +6,18 @@ import { screen } from "@testing-library/react-native";
 
 const getDevice = useTestDevice();
 
+test.each([
+	["Sources", "Add music"],
+	["Scan folders", "Folders"],
+	["Cloud Backup", "Cloud Backup"],
+])("the row %s leads to the page with the heading %s", async (rowTitle, expectedHeading) => {
+	renderApp(await getDevice().launch(), "/settings");
+
+	await pressControl(new RegExp(`^${rowTitle}`));
+
+	expect(await screen.findByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+});
+
 test("Wi-Fi only is on by default, and can be turned off", async () => {
 	const services = await getDevice().launch();
 	renderApp(services, "/settings");
