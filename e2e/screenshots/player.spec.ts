@@ -58,6 +58,11 @@ test("Buffering and radio", async ({ app, page, backend }) => {
 	await app.getButton("Close player").click();
 	await app.drag(getMiniPlayer(app), { y: -600 });
 	await captureScreen(page, "player-mini-live-top");
+	await app.getButton("Pause").click();
+	await app.setNetwork("none");
+	await app.getButton("Play").click();
+	await expect(getMiniPlayer(app)).toContainText("You're offline");
+	await captureScreen(page, "player-mini-live-offline");
 });
 
 test("Queue", async ({ app, page }) => {

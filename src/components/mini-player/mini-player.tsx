@@ -2,9 +2,11 @@ import { router } from "expo-router";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useCallback, useLayoutEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
 import type { NowPlaying } from "~/core/playback/playback-mode";
 import { type Settings, updateSettings } from "~/core/settings/settings";
 import { playHaptic } from "~/primitives/haptics";
@@ -19,12 +21,9 @@ import { usePlaybackNotices } from "./use-playback-notices";
 /** With its margins, at the default text size. */
 const INITIAL_HEIGHT = 72;
 const FRAME_STYLE = {
-	position: "absolute",
-	left: 0,
-	right: 0,
 	paddingHorizontal: 8,
 	paddingVertical: 6,
-} as const;
+};
 
 export function MiniPlayer(): ReactElement | null {
 	const nowPlaying = useNowPlaying();
@@ -54,7 +53,8 @@ function DraggableMiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactE
 		[settings],
 	);
 	const bottom = insets.bottom + TAB_BAR_HEIGHT;
-	const travelDistance = useSafeAreaFrame().height - insets.top - bottom - height;
+	const [areaHeight, setAreaHeight] = useState(useWindowDimensions().height - insets.top - bottom);
+	const travelDistance = areaHeight - height;
 	const { gesture, elevation, isDragging } = useEdgeSnap(edge, travelDistance, moveToEdge);
 	const positionStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: -elevation.value * travelDistance }],
@@ -67,20 +67,30 @@ function DraggableMiniPlayer({ nowPlaying }: { nowPlaying: NowPlaying }): ReactE
 	};
 
 	return (
-		<GestureDetector gesture={gesture}>
-			<Animated.View
-				role="toolbar"
-				aria-label={t("nowPlaying")}
-				onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-				style={[FRAME_STYLE, { bottom }, positionStyle]}
-			>
-				<MiniPlayerBar
-					nowPlaying={nowPlaying}
-					onOpen={openPlayer}
-					moveLabel={t(edge === "top" ? "moveToBottom" : "moveToTop")}
-					onMove={() => moveToEdge(edge === "top" ? "bottom" : "top")}
-				/>
-			</Animated.View>
-		</GestureDetector>
+		<View
+			pointerEvents="box-none"
+			onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+			style={[styles.area, { top: insets.top, bottom }]}
+		>
+			<GestureDetector gesture={gesture}>
+				<Animated.View
+					role="toolbar"
+					aria-label={t("nowPlaying")}
+					onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+					style={[FRAME_STYLE, positionStyle]}
+				>
+					<MiniPlayerBar
+						nowPlaying={nowPlaying}
+						onOpen={openPlayer}
+						moveLabel={t(edge === "top" ? "moveToBottom" : "moveToTop")}
+						onMove={() => moveToEdge(edge === "top" ? "bottom" : "top")}
+					/>
+				</Animated.View>
+			</GestureDetector>
+		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	area: { position: "absolute", left: 0, right: 0, justifyContent: "flex-end" },
+});

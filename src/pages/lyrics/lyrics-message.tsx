@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconComponent } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { useIsShortWindow } from "~/theme/use-is-short-window";
 
 interface LyricsMessageProps {
@@ -21,13 +22,14 @@ export function LyricsMessage({
 	children,
 }: LyricsMessageProps): ReactElement {
 	const isShortWindow = useIsShortWindow();
+	useAnnouncement(title);
 	return (
 		<ScrollView contentContainerStyle={{ flexGrow: 1 }}>
 			<View style={styles.content(isShortWindow)}>
 				<View style={styles.badge(isShortWindow ? 56 : 96)}>
 					<Icon icon={icon} size={isShortWindow ? 28 : 44} color="onCover" />
 				</View>
-				<View aria-live="polite" style={styles.texts}>
+				<View style={styles.texts}>
 					<Text
 						role="heading"
 						variant={isShortWindow ? "section" : "resourceTitle"}

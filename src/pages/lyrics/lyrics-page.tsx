@@ -101,6 +101,6 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	titles: { flex: 1 },
 	menu: { width: TOUCH_TARGET_SIZE },
-	body: { flex: 1, overflow: "hidden" },
+	body: { flex: 1, overflow: "hidden", marginTop: theme.space(1) },
 	controls: { paddingHorizontal: theme.space(3), paddingBottom: theme.space(1.5) },
 }));

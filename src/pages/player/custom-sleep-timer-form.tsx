@@ -6,6 +6,7 @@ import { SheetBody, SheetHeader } from "~/components/sheets/sheet-parts";
 import { MAX_SLEEP_TIMER_MINUTES, MIN_SLEEP_TIMER_MINUTES } from "~/core/playback/sleep-timer";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { NumberStepper } from "./number-stepper";
 
 const MINUTE_STEP = 5;
@@ -21,6 +22,7 @@ export function CustomSleepTimerForm({ onStart }: CustomSleepTimerFormProps): Re
 	const totalMinutes = Number(hoursText) * 60 + Number(minutesText);
 	const isValid =
 		totalMinutes >= MIN_SLEEP_TIMER_MINUTES && totalMinutes <= MAX_SLEEP_TIMER_MINUTES;
+	useAnnouncement(isValid ? undefined : t("sleepTimer.outOfRange"));
 	return (
 		<>
 			<SheetHeader title={t("sleepTimer.customTitle")} />
@@ -41,7 +43,7 @@ export function CustomSleepTimerForm({ onStart }: CustomSleepTimerFormProps): Re
 						onChangeText={setMinutesText}
 					/>
 				</View>
-				<Text variant="secondary" color={isValid ? "secondaryText" : "error"} aria-live="polite">
+				<Text variant="secondary" color={isValid ? "secondaryText" : "error"}>
 					{t(isValid ? "sleepTimer.customDescription" : "sleepTimer.outOfRange")}
 				</Text>
 				<Button

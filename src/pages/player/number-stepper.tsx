@@ -2,10 +2,11 @@ import { ArrowDown2, ArrowUp2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 import { playHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
 import { Text } from "~/primitives/text";
+import { useInputColors } from "~/primitives/use-input-colors";
 
 interface NumberStepperProps {
 	label: string;
@@ -25,7 +26,7 @@ export function NumberStepper({
 	onChangeText,
 }: NumberStepperProps): ReactElement {
 	const { t } = useTranslation("player");
-	const { theme } = useUnistyles();
+	const inputColors = useInputColors();
 	const stepCount = Number(text) / step;
 	const selectValue = (value: number): void => {
 		playHaptic("selection");
@@ -47,8 +48,7 @@ export function NumberStepper({
 					maxLength={3}
 					selectTextOnFocus
 					maxFontSizeMultiplier={1.3}
-					selectionColor={theme.colors.accent}
-					keyboardAppearance={theme.isDark ? "dark" : "light"}
+					{...inputColors}
 					style={styles.input}
 				/>
 				<View>

@@ -48,6 +48,7 @@ export const SampleCard = memo(function SampleCard({
 	const isSampling = isCurrent && nowPlaying?.mode === "samples";
 	const isFullTrack = isCurrent && !isSampling && nowPlaying?.track?.id === track.id;
 	const isAudible = (isSampling || isFullTrack) && !isPaused;
+	const hasBadge = isCurrent && (!isAudible || isBuffering);
 	const togglePlayback = (): void =>
 		isSampling || isFullTrack ? playback.togglePlayback() : samples.selectClip(index);
 	const padding = { paddingTop: insets.top + HEADER_HEIGHT, paddingBottom: insets.bottom };
@@ -64,8 +65,10 @@ export const SampleCard = memo(function SampleCard({
 					<SquareSlot>
 						{(size) => (
 							<>
-								<TrackCover track={track} size={size} hasShadow />
-								{isCurrent && (!isAudible || isBuffering) && <StateBadge isBuffering={isAudible} />}
+								<View style={hasBadge ? styles.dimmedCover : undefined}>
+									<TrackCover track={track} size={size} hasShadow />
+								</View>
+								{hasBadge && <StateBadge isBuffering={isAudible} />}
 							</>
 						)}
 					</SquareSlot>
@@ -99,9 +102,9 @@ function StateBadge({ isBuffering }: { isBuffering: boolean }): ReactElement {
 	return (
 		<View style={styles.badge}>
 			{isBuffering ? (
-				<BufferingRing diameter={40} color="onCover" />
+				<BufferingRing diameter={40} color="coverBackground" />
 			) : (
-				<Icon icon={PlayGlyph} size={32} color="onCover" />
+				<Icon icon={PlayGlyph} size={32} color="coverBackground" />
 			)}
 		</View>
 	);
@@ -133,6 +136,7 @@ const styles = StyleSheet.create((theme) => ({
 		paddingBottom: theme.space(isShortWindow ? 2 : 4),
 	}),
 	cover: { flex: 1 },
+	dimmedCover: { opacity: 0.55 },
 	badge: {
 		position: "absolute",
 		width: BADGE_DIAMETER,
@@ -140,7 +144,8 @@ const styles = StyleSheet.create((theme) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: theme.radius.full,
-		backgroundColor: "rgba(0, 0, 0, 0.6)",
+		backgroundColor: theme.colors.onCover,
+		boxShadow: theme.shadow.cover,
 	},
 	progressTrack: {
 		height: 4,

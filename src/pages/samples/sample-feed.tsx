@@ -67,7 +67,7 @@ export function SampleFeed({ clips, currentIndex }: SamplesState): ReactElement 
 				scrollEventThrottle={16}
 				onScroll={({ nativeEvent }) => selectSettledCard(nativeEvent.contentOffset.y)}
 			/>
-			<View style={[styles.header, { top: insets.top }]}>
+			<View pointerEvents="box-none" style={[styles.header, { top: insets.top }]}>
 				<Text
 					role="heading"
 					variant="screenTitle"
@@ -106,7 +106,6 @@ const styles = StyleSheet.create((theme) => ({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.space(1),
-		pointerEvents: "box-none",
 	},
 	title: { flex: 1 },
 }));
