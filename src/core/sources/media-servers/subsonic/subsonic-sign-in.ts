@@ -13,6 +13,7 @@ import {
 	SubsonicError,
 } from "./subsonic-api";
 
+const PRODUCT_NAMES = { navidrome: "Navidrome", subsonic: "Subsonic" };
 const DEFAULT_PORTS = { subsonic: 4040, navidrome: 4533 };
 const SALT_BYTE_COUNT = 8;
 /** The specification has 41 and 42. Servers that predate tokens answer 10 or 30. */
@@ -80,7 +81,7 @@ export async function signInToSubsonic(
 	return {
 		// The protocol has no server id. The scheme is left out, so that enabling TLS keeps the id.
 		accountId: `${login.username.toLowerCase()}@${baseUrl.replace(/^https?:\/\//, "")}`,
-		displayName: new URL(baseUrl).hostname,
+		displayName: `${PRODUCT_NAMES[provider]} (${new URL(baseUrl).hostname})`,
 		baseUrl,
 		username: login.username,
 		credential: JSON.stringify(credential),
