@@ -140,3 +140,29 @@ test("an album gets its missing tags, cover and lyrics from the real server", as
 	await app.getButton("Done").click();
 	await expect(page.getByText(/^2020/)).toBeVisible();
 });
+
+test("a batch of 10,000 tracks renders only the visible rows and can be cancelled", async ({
+	app,
+	page,
+}) => {
+	const { id, albumKey } = await readTrack(app, "Triangle Jaune");
+	await openEnrichment(app, "Formes");
+	await expect(app.getButton("Start")).toBeVisible();
+	await page.evaluate(
+		([trackId, collectionKey]) => {
+			const trackIds = Array(10_000).fill(trackId);
+			window.tunebrook.services.batchEnricher.runBatch({
+				collectionKey,
+				name: "Formes",
+				trackIds,
+				shouldOverwrite: false,
+			});
+		},
+		[id, `album:${albumKey}`] as const,
+	);
+
+	await expect(page.getByText(/^\d{2,}\/10,000$/)).toBeVisible();
+	expect(await page.getByText("Triangle Jaune").count()).toBeLessThan(50);
+	await app.getButton("Cancel").click();
+	await expect(page.getByText("Cancelled. The changes so far are kept.")).toBeVisible();
+});

@@ -59,9 +59,22 @@ test("identification", async ({ app, page }) => {
 	await expect(app.getButton("Apply")).toBeVisible({ timeout: IDENTIFICATION_TIMEOUT_MS });
 	await captureScreen(page, "identify-match");
 
+	await app.getButton("Apply").click();
+	await expect(page.getByText(/^Filled in from the match/)).toBeVisible();
+	await captureScreen(page, "identify-applied");
+
+	await page.route(/\/identify$/, (route) =>
+		route.fulfill({ json: { matches: [] }, headers: CORS_HEADERS }),
+	);
+	await app.getButton("Identify by listening").click();
+	await expect(page.getByText("No confident match")).toBeVisible({
+		timeout: IDENTIFICATION_TIMEOUT_MS,
+	});
+	await captureScreen(page, "identify-no-match");
+
 	// Without timers the recording lasts until it is cancelled.
 	await page.evaluate(() => window.tunebrook.device.clock.stopTimers());
-	await app.getButton("Listen again").click();
+	await app.getButton("Retry").click();
 	await expect(page.getByText("Listening…")).toBeVisible();
 	await page.waitForTimeout(3000);
 	await captureScreen(page, "identify-listening");
@@ -78,9 +91,12 @@ test("batch enrichment", async ({ app, page }) => {
 	await expect(app.getButton("Start")).toBeVisible();
 	await captureScreen(page, "enrich-setup");
 
-	const secondLookup = Promise.withResolvers<void>();
+	let releaseLookup = (): void => {};
+	const lookupGate = new Promise<void>((resolve) => {
+		releaseLookup = resolve;
+	});
 	await page.route(/\/lookup\?title=Triangle/, async (route) => {
-		await secondLookup.promise;
+		await lookupGate;
 		await route.fulfill({ status: 503, headers: CORS_HEADERS });
 	});
 	await page.route(/\/lookup\?title=Ligne/, (route) =>
@@ -89,8 +105,21 @@ test("batch enrichment", async ({ app, page }) => {
 	await app.getButton("Start").click();
 	await expect(page.getByText("1/3")).toBeVisible();
 	await captureScreen(page, "enrich-running");
+	await app.setNetwork("none");
+	await captureScreen(page, "enrich-offline");
+	await app.setNetwork("wifi");
 
-	secondLookup.resolve();
+	releaseLookup();
 	await expect(page.getByText("3/3")).toBeVisible();
 	await captureScreen(page, "enrich-finished");
+});
+
+test.describe("without a server", () => {
+	test.use({ apiUrl: null });
+
+	test("batch enrichment", async ({ app, page }) => {
+		await openEnrichment(app, "Formes");
+		await expect(page.getByText("Not available in this version")).toBeVisible();
+		await captureScreen(page, "enrich-no-server");
+	});
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,6 +11,7 @@ import { Button } from "~/primitives/button";
 import { Chip, ChipRow } from "~/primitives/chip";
 import { ProgressBar } from "~/primitives/progress";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { useIsOnline } from "~/state/device";
 import { useServices } from "~/state/services";
 import { BatchHeader, BatchLayout } from "./batch-layout";
@@ -27,9 +28,13 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement {
 	const [outcomeFilter, setOutcomeFilter] = useState<Outcome | null>(null);
 	const { name, status, trackIds, results } = batch;
 	const isRunning = status === "running";
-	const indexes = [...trackIds.keys()].filter(
-		(index) => outcomeFilter === null || results[index]?.outcome === outcomeFilter,
-	);
+	const statusText = t(`batch.status.${status}`);
+	useAnnouncement(statusText);
+	const allIndexes = useMemo(() => [...trackIds.keys()], [trackIds]);
+	const indexes =
+		outcomeFilter === null
+			? allIndexes
+			: allIndexes.filter((index) => results[index]?.outcome === outcomeFilter);
 	const header = (
 		<>
 			<BatchHeader>
@@ -47,9 +52,7 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement {
 						fraction={results.length / trackIds.length}
 						label={t("batch.progressLabel")}
 					/>
-					<Text variant="secondary" aria-live="polite">
-						{t(`batch.status.${status}`)}
-					</Text>
+					<Text variant="secondary">{statusText}</Text>
 				</Card>
 			</BatchHeader>
 			<ChipRow>

@@ -6,6 +6,7 @@ import { Banner, OfflineBanner } from "~/components/banner";
 import { Card } from "~/components/card";
 import { Cover } from "~/components/cover/cover";
 import { CheckboxRow } from "~/components/setting-row";
+import { confirmAction } from "~/components/sheets/confirm-sheet";
 import { LOOKUP_INTERVAL_MS } from "~/core/enrichment/paced-lookup";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
@@ -27,12 +28,24 @@ interface BatchSetupProps {
 export function BatchSetup({ collection, onStart }: BatchSetupProps): ReactElement {
 	const { t } = useTranslation(["tags", "common"]);
 	const { batchEnricher } = useServices();
-	const { name, coverRef, trackIds } = collection;
+	const { name, coverRef, fallbackCoverKey, trackIds } = collection;
 	const isOnline = useIsOnline();
 	const runningBatchName = useObservable(batchEnricher.batch, (batch) =>
 		batch?.status === "running" ? batch.name : null,
 	);
 	const [shouldOverwrite, setShouldOverwrite] = useState(false);
+	const confirmOverwrite = (): Promise<boolean> =>
+		confirmAction({
+			title: t("batch.confirmOverwrite.title", { count: trackIds.length }),
+			message: t("batch.confirmOverwrite.message"),
+			confirmLabel: t("batch.confirmOverwrite.confirm"),
+			isDestructive: true,
+		});
+	const startBatch = async (): Promise<void> => {
+		if (!shouldOverwrite || (await confirmOverwrite())) {
+			onStart(shouldOverwrite);
+		}
+	};
 	const header = (
 		<BatchHeader>
 			<OfflineBanner />
@@ -43,7 +56,7 @@ export function BatchSetup({ collection, onStart }: BatchSetupProps): ReactEleme
 				/>
 			)}
 			<View style={styles.collection}>
-				<Cover coverRef={coverRef} fallbackKey={name} size={COVER_SIZE} />
+				<Cover coverRef={coverRef} fallbackKey={fallbackCoverKey} size={COVER_SIZE} />
 				<View style={styles.texts}>
 					<Text variant="resourceTitle" numberOfLines={2}>
 						{name}
@@ -80,7 +93,7 @@ export function BatchSetup({ collection, onStart }: BatchSetupProps): ReactEleme
 			<Button
 				label={t("batch.start")}
 				isDisabled={!isOnline || runningBatchName !== null}
-				onPress={() => onStart(shouldOverwrite)}
+				onPress={startBatch}
 			/>
 		</BatchLayout>
 	);

@@ -49,11 +49,12 @@ it("filters the results by outcome", async () => {
 	expect(screen.getByText("Anchor")).toBeTruthy();
 });
 
-it("replaces existing tags when Overwrite is ticked", async () => {
+it("replaces existing tags when Overwrite is ticked and confirmed", async () => {
 	await openPlaylistEnrichment();
 	await pressControl(/Overwrite existing tags/, "checkbox");
 	await screen.findByRole("checkbox", { checked: true });
 	await pressControl("Start");
+	await pressControl("Overwrite");
 
 	await screen.findByText("2/2");
 	expect((await listSongs(getDevice().services)).map(({ title }) => title)).toEqual([

@@ -8,6 +8,7 @@ export type CollectionParameters = { albumKey?: string; playlistId?: string };
 export interface Collection {
 	name: string;
 	coverRef: string | null;
+	fallbackCoverKey: string;
 	/** Each track once, although a playlist can repeat it. */
 	trackIds: readonly number[];
 }
@@ -19,7 +20,9 @@ export function getCollectionKey({ albumKey, playlistId }: CollectionParameters)
 async function readAlbum({ library }: Services, albumKey: string): Promise<Collection | null> {
 	const album = await library.getAlbum(albumKey);
 	const trackIds = await library.listTrackIds({ kind: "album", albumKey });
-	return album && { name: album.title, coverRef: album.coverRef, trackIds };
+	return (
+		album && { name: album.title, coverRef: album.coverRef, fallbackCoverKey: albumKey, trackIds }
+	);
 }
 
 async function readPlaylist(
@@ -31,6 +34,7 @@ async function readPlaylist(
 		playlist && {
 			name: playlist.name,
 			coverRef: playlist.coverRefs[0] ?? null,
+			fallbackCoverKey: playlistId,
 			trackIds: [...new Set(await playlists.listTrackIds(playlistId))],
 		}
 	);

@@ -9,6 +9,7 @@ import { type CatalogFailure, classifyFailure } from "~/core/enrichment/catalog-
 import { Button } from "~/primitives/button";
 import type { IconComponent } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
+import { useAnnouncement } from "~/primitives/use-announcement";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
 
@@ -36,10 +37,11 @@ export function SheetMessage({
 	message,
 	children,
 }: SheetMessageProps): ReactElement {
+	useAnnouncement(title);
 	return (
 		<SheetBody>
 			<View style={styles.picture}>{picture}</View>
-			<View aria-live="polite" style={styles.texts}>
+			<View style={styles.texts}>
 				<Text role="heading" variant="section" isCentered numberOfLines={3}>
 					{title}
 				</Text>
