@@ -172,3 +172,19 @@ test("a track in each of the ten formats plays", async ({ app, page }) => {
 		});
 	}
 });
+
+test("Go to album closes the Player and opens the album above the mini-player", async ({
+	app,
+	page,
+}) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Café del Mar"]);
+	await openPlayer(app);
+
+	await app.chooseMenuAction("Café del Mar", "Go to album");
+
+	await expect(page.getByRole("heading", { name: "Costa Lenta" })).toBeVisible();
+	await expect(app.getButton("Close player")).toBeHidden();
+	await expect(getMiniPlayer(app)).toBeVisible();
+});
