@@ -93,7 +93,7 @@ export class SearchService {
 		};
 	}
 
-	/** Each query stops at the limit, so only a rare word costs a full scan of the index. */
+	/** Each query stops at the limit, and together they scan the index at most once. */
 	private async findIds<Id>(target: SearchTarget, search: ParsedSearch): Promise<Id[]> {
 		const { prefix, words, limit } = search;
 		const findMatches = (condition: string, parameters: string[]): Promise<Match<Id>[]> =>
@@ -103,18 +103,23 @@ export class SearchService {
 				ORDER BY ${target.titleColumn} LIMIT ?`,
 				[...parameters, limit],
 			);
-		const findWords = (column: string): Promise<Match<Id>[]> =>
-			findMatches(words.map(() => `instr(${column}, ?)`).join(" AND "), words);
+		const findWords = (column: string, firstTitleKey: string): Promise<Match<Id>[]> =>
+			findMatches(
+				[`${target.titleColumn} >= ?`, ...words.map(() => `instr(${column}, ?)`)].join(" AND "),
+				[firstTitleKey, ...words],
+			);
 
 		const prefixMatches = await findMatches(`${target.titleColumn} BETWEEN ? AND ?`, [
 			prefix,
 			prefix + LAST_CHARACTER,
 		]);
-		const allMatches = prefixMatches.length < limit ? await findWords(target.searchColumn) : [];
-		const titleMatches =
-			allMatches.length < limit
-				? allMatches.filter((match) => words.every((word) => match.titleKey.includes(word)))
-				: await findWords(target.titleColumn);
+		const allMatches = prefixMatches.length < limit ? await findWords(target.searchColumn, "") : [];
+		// Where the limit ended that scan, the rest of the index can still hold title matches.
+		const lastMatch = allMatches[limit - 1];
+		const titleMatches = [
+			...allMatches.filter((match) => words.every((word) => match.titleKey.includes(word))),
+			...(lastMatch ? await findWords(target.titleColumn, lastMatch.titleKey) : []),
+		];
 		const rankedIds = [...prefixMatches, ...titleMatches, ...allMatches].map((match) => match.id);
 		return [...new Set(rankedIds)].slice(0, limit);
 	}

@@ -57,7 +57,6 @@ export function SyncedLyrics({ lines, footer }: SyncedLyricsProps): ReactElement
 			<View style={[styles.lines, { paddingBottom: viewportHeight * CURRENT_LINE_ANCHOR }]}>
 				{lines.map(({ timeMs, text }, index) => (
 					<Pressable
-						// biome-ignore lint/suspicious/noArrayIndexKey: Lines repeat, and they never move.
 						key={index}
 						aria-label={text || t("instrumental")}
 						aria-current={index === currentIndex}
