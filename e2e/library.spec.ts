@@ -110,13 +110,9 @@ test.describe("with a long list", () => {
 		await expect(page.getByText("150 songs", { exact: true })).toBeVisible();
 
 		await app.getTrackRow("Song 101").hover();
-		const thumb = page.getByRole("slider", { name: "Scroll through the list" });
 		// The thumb hides soon after a scroll, so a slow machine may need a second attempt.
 		await expect(async () => {
-			await page.mouse.wheel(0, 20);
-			await thumb.hover({ timeout: 1000 });
-			await page.mouse.down();
-			await page.mouse.move(375, 840, { steps: 10 });
+			await app.holdFastScroller(840);
 			await page.mouse.up();
 			await expect(app.getTrackRow("Song 249")).toBeInViewport({ timeout: 5000 });
 		}).toPass({ timeout: 60_000 });

@@ -1,6 +1,6 @@
 import type { AppDriver } from "./support/app-driver";
 import { expect, test } from "./support/fixtures";
-import { openPlayer, pauseAt, playTitles, readQueueTitles } from "./support/player-helpers";
+import { fillQueue, openPlayer, playTitles, readQueueTitles } from "./support/player-helpers";
 
 const TITLES = ["Café del Mar", "Cairn", "Apogee"];
 
@@ -61,13 +61,7 @@ test("a queue of 100,000 tracks opens at the current one and renders few rows", 
 	app,
 	page,
 }) => {
-	await page.evaluate(() => {
-		const { playback } = window.tunebrook.services;
-		const { trackIds } = playback.queue.get();
-		const manyIds = Array.from({ length: 100_000 }, (_, index) => Number(trackIds[index % 3]));
-		playback.playTracks(manyIds, { startIndex: 60_000 });
-	});
-	await pauseAt(app, 0);
+	await fillQueue(app, 100_000, 60_000);
 
 	await openQueue(app);
 
@@ -76,4 +70,17 @@ test("a queue of 100,000 tracks opens at the current one and renders few rows", 
 	expect(await page.getByRole("button", { name: /^Reorder/ }).count()).toBeLessThan(100);
 	await app.drag(app.getButton("Reorder song 60,001"), { y: 135 });
 	await expect(page.getByText("60,003 of 100,000")).toBeVisible();
+});
+
+test("the fast scroller reaches the end of a queue of 100,000 tracks", async ({ app, page }) => {
+	await fillQueue(app, 100_000, 60_000);
+	await openQueue(app);
+	await app.getButton("Reorder song 60,001").hover();
+
+	// The thumb hides soon after a scroll, so a slow machine may need a second attempt.
+	await expect(async () => {
+		await app.holdFastScroller(840);
+		await page.mouse.up();
+		await expect(app.getButton("Reorder song 100,000")).toBeInViewport({ timeout: 5000 });
+	}).toPass({ timeout: 60_000 });
 });

@@ -103,6 +103,17 @@ export class AppDriver {
 		await this.sheet.getByRole("button", { name: action, exact: true }).click();
 	}
 
+	/** Scrolls the list under the pointer, drags the thumb to `pageY` and keeps it pressed. */
+	async holdFastScroller(pageY: number): Promise<void> {
+		const { mouse } = this.page;
+		await mouse.wheel(0, 20);
+		await this.page
+			.getByRole("slider", { name: "Scroll through the list" })
+			.hover({ timeout: 1000 });
+		await mouse.down();
+		await mouse.move(375, pageY, { steps: 10 });
+	}
+
 	/** Drags in small steps, as a finger does. */
 	async drag(control: Locator, offset: { x?: number; y?: number }): Promise<void> {
 		await control.hover();

@@ -34,6 +34,26 @@ export function pauseAt(app: AppDriver, positionMs: number): Promise<void> {
 	}, positionMs);
 }
 
+/** Repeats the queued tracks up to `entryCount` entries, and pauses at `currentIndex`. */
+export async function fillQueue(
+	app: AppDriver,
+	entryCount: number,
+	currentIndex: number,
+): Promise<void> {
+	await app.page.evaluate(
+		({ length, startIndex }) => {
+			const { playback } = window.tunebrook.services;
+			const { trackIds } = playback.queue.get();
+			const repeatedIds = Array.from({ length }, (_, index) =>
+				Number(trackIds[index % trackIds.length]),
+			);
+			playback.playTracks(repeatedIds, { startIndex });
+		},
+		{ length: entryCount, startIndex: currentIndex },
+	);
+	await pauseAt(app, 0);
+}
+
 export function readPositionMs(app: AppDriver): Promise<number> {
 	return app.page.evaluate(() => window.tunebrook.services.playback.positionMs.get());
 }

@@ -1,23 +1,29 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type FlatList, View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
+import { useAnimatedScrollHandler } from "react-native-reanimated";
 import NativeReorderableList, {
 	type ReorderableListProps as NativeReorderableListProps,
 	useIsActive,
 	useReorderableDrag,
 } from "react-native-reorderable-list";
 import { StyleSheet } from "react-native-unistyles";
+import { scheduleOnRN } from "react-native-worklets";
 import { DragGlyph } from "~/primitives/glyphs";
 import { playHaptic } from "~/primitives/haptics";
 import { IconButton } from "~/primitives/icon-button";
+import { formatCount } from "~/state/format";
 import { useListPadding } from "~/state/layout";
+import { FastScroller } from "./paged-list/fast-scroller";
+import { ScrollLabel } from "./paged-list/scroll-label";
+import { useFastScroller } from "./paged-list/use-fast-scroller";
 
 /** Lets horizontal swipes reach the rows and the stack's back gesture. */
 const DRAG_ACTIVATION_DISTANCE = 4;
 
 interface ReorderableListProps<Item>
-	extends Omit<NativeReorderableListProps<Item>, "renderItem" | "onReorder"> {
+	extends Omit<NativeReorderableListProps<Item>, "renderItem" | "onReorder" | "onScroll"> {
 	/** `dragHandle` belongs in the row's trailing controls. */
 	renderRow: (item: Item, index: number, dragHandle: ReactElement) => ReactElement;
 	/** Names the item for screen readers. */
@@ -33,6 +39,14 @@ export function ReorderableList<Item>({
 	...props
 }: ReorderableListProps<Item>): ReactElement {
 	const listPadding = useListPadding();
+	const listRef = useRef<FlatList<Item>>(null);
+	const scroller = useFastScroller(listRef, props.data.length);
+	const { handleScroll } = scroller;
+	const scrollHandler = useAnimatedScrollHandler(
+		({ contentOffset, contentSize, layoutMeasurement }) => {
+			scheduleOnRN(handleScroll, { contentOffset, contentSize, layoutMeasurement });
+		},
+	);
 	const panGesture = useMemo(
 		() => Gesture.Pan().activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE]),
 		[],
@@ -42,28 +56,39 @@ export function ReorderableList<Item>({
 		onMove(fromIndex, toIndex);
 	};
 	return (
-		<NativeReorderableList
-			contentContainerStyle={listPadding}
-			autoscrollThresholdOffset={{ end: listPadding.paddingBottom }}
-			panGesture={panGesture}
-			shouldUpdateActiveItem
-			{...props}
-			onReorder={({ from, to }) => moveItem(from, to)}
-			renderItem={({ item, index }) => (
-				<LiftedRow>
-					{renderRow(
-						item,
-						index,
-						<DragHandle
-							name={getItemName(item)}
-							index={index}
-							itemCount={props.data.length}
-							onMove={moveItem}
-						/>,
-					)}
-				</LiftedRow>
+		<View style={styles.container}>
+			<NativeReorderableList
+				ref={listRef}
+				showsVerticalScrollIndicator={!scroller.isEnabled}
+				onScroll={scrollHandler}
+				contentContainerStyle={listPadding}
+				autoscrollThresholdOffset={{ end: listPadding.paddingBottom }}
+				panGesture={panGesture}
+				shouldUpdateActiveItem
+				{...props}
+				onReorder={({ from, to }) => moveItem(from, to)}
+				renderItem={({ item, index }) => (
+					<LiftedRow>
+						{renderRow(
+							item,
+							index,
+							<DragHandle
+								name={getItemName(item)}
+								index={index}
+								itemCount={props.data.length}
+								onMove={moveItem}
+							/>,
+						)}
+					</LiftedRow>
+				)}
+			/>
+			{scroller.isEnabled && (
+				<FastScroller
+					controller={scroller}
+					renderLabel={(index) => <ScrollLabel text={formatCount(index + 1)} />}
+				/>
 			)}
-		/>
+		</View>
 	);
 }
 
@@ -101,6 +126,7 @@ function DragHandle({ name, index, itemCount, onMove }: DragHandleProps): ReactE
 }
 
 const styles = StyleSheet.create((theme) => ({
+	container: { flex: 1 },
 	lifted: {
 		borderRadius: theme.radius.tile,
 		backgroundColor: theme.colors.surface,

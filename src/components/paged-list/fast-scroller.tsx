@@ -3,37 +3,27 @@ import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { playHaptic } from "~/primitives/haptics";
 import { Icon } from "~/primitives/icon";
 import { useListPadding } from "~/state/layout";
 import { FADE_DURATION_MS } from "~/theme/motion";
 import { TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { clampFraction, type FastScrollerController } from "./use-fast-scroller";
 
 const THUMB_HEIGHT = 52;
 const ACCESSIBILITY_STEP = 0.05;
 
 interface FastScrollerProps {
-	/** The list's scroll position, from 0 to 1. */
-	scrollFraction: SharedValue<number>;
-	isListScrolling: boolean;
-	onScrollTo: (fraction: number) => void;
-	/** Rendered beside the thumb during a drag. */
-	renderLabel: (fraction: number) => ReactNode;
-}
-
-function clampFraction(fraction: number): number {
-	return Math.min(Math.max(fraction, 0), 1);
+	controller: FastScrollerController;
+	/** Rendered beside the thumb during a drag, for the item at the thumb's position. */
+	renderLabel: (index: number) => ReactNode;
 }
 
 /** A thumb that appears while a long list scrolls, and drags to any part of it. */
-export function FastScroller({
-	scrollFraction,
-	isListScrolling,
-	onScrollTo,
-	renderLabel,
-}: FastScrollerProps): ReactElement {
+export function FastScroller({ controller, renderLabel }: FastScrollerProps): ReactElement {
+	const { itemCount, isListScrolling, scrollFraction, scrollToFraction } = controller;
 	const { t } = useTranslation("library");
 	const { paddingBottom } = useListPadding();
 	const [travel, setTravel] = useState(1);
@@ -60,7 +50,7 @@ export function FastScroller({
 		.onUpdate(({ translationY }) => {
 			const fraction = clampFraction(startFraction.current + translationY / travel);
 			setDragFraction(fraction);
-			onScrollTo(fraction);
+			scrollToFraction(fraction);
 		})
 		.onFinalize(() => setDragFraction(null));
 
@@ -74,7 +64,7 @@ export function FastScroller({
 		>
 			<Animated.View style={thumbStyle}>
 				<View style={styles.row}>
-					{dragFraction !== null && renderLabel(dragFraction)}
+					{dragFraction !== null && renderLabel(Math.round(dragFraction * (itemCount - 1)))}
 					<GestureDetector gesture={dragGesture}>
 						<View
 							accessible
@@ -88,7 +78,7 @@ export function FastScroller({
 							onAccessibilityAction={({ nativeEvent }) => {
 								const step =
 									nativeEvent.actionName === "increment" ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-								onScrollTo(clampFraction(scrollFraction.value + step));
+								scrollToFraction(clampFraction(scrollFraction.value + step));
 							}}
 							style={styles.target}
 						>

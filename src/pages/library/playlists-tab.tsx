@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { keepPreviousData } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { Add, Chart, Clock, Headphone } from "iconsax-react-nativejs";
@@ -10,6 +9,8 @@ import { ListToolbar } from "~/components/library/list-toolbar";
 import { ListRow, type ListRowProps, MenuButton } from "~/components/list-row";
 import { showPlaylistMenu } from "~/components/menus/playlist-menu";
 import { promptPlaylistName } from "~/components/menus/playlist-name-prompt";
+import { FastScrollList } from "~/components/paged-list/fast-scroll-list";
+import { ScrollLabel } from "~/components/paged-list/scroll-label";
 import { getPlaylistHref } from "~/components/screen/navigation";
 import { SectionHeader } from "~/components/section-header";
 import { QueryView } from "~/components/states/query-view";
@@ -17,10 +18,10 @@ import type { Playlist } from "~/core/playlists/playlist";
 import { Icon, type IconComponent } from "~/primitives/icon";
 import { useSetting } from "~/state/device";
 import { formatCollectionSize } from "~/state/format";
-import { useListPadding } from "~/state/layout";
 import { useServices } from "~/state/services";
 import { useDataQuery } from "~/state/use-data-query";
 import { LibraryBanners } from "./library-banners";
+import { getInitial } from "./scroll-label";
 import { SortButton } from "./sort-button";
 
 const LISTENING_LISTS = [
@@ -33,7 +34,6 @@ export function PlaylistsTab(): ReactElement {
 	const { t } = useTranslation("playlists");
 	const services = useServices();
 	const sort = useSetting("tabSorts").playlists;
-	const listPadding = useListPadding();
 	const query = useDataQuery(
 		["playlists", "tracks"],
 		["playlistList", sort],
@@ -43,12 +43,14 @@ export function PlaylistsTab(): ReactElement {
 	return (
 		<QueryView query={query}>
 			{(playlists) => (
-				<FlashList
+				<FastScrollList
 					data={playlists}
 					keyExtractor={(playlist) => playlist.id}
 					renderItem={({ item }) => <PlaylistRow playlist={item} />}
-					contentContainerStyle={listPadding}
-					maintainVisibleContentPosition={{ disabled: true }}
+					renderScrollLabel={(index) => {
+						const text = sort.field === "title" ? getInitial(playlists[index]?.name ?? "") : null;
+						return <ScrollLabel text={text} />;
+					}}
 					ListHeaderComponent={
 						<>
 							<LibraryBanners />

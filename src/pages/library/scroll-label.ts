@@ -10,7 +10,7 @@ interface SortedValues {
 	playCount?: number;
 }
 
-function getInitial(text: string): string {
+export function getInitial(text: string): string {
 	const [initial = "#"] = createSortKey(text);
 	return /\d/.test(initial) ? "#" : initial.toUpperCase();
 }
