@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { createFormControl, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "~/primitives/button";
 import { FormTextField } from "~/primitives/text-field";
 import { describeError } from "~/state/run-action";
+import { confirmDiscard } from "./confirm-sheet";
 import { SheetBody, SheetHeader } from "./sheet-parts";
 import { openSheet } from "./sheet-stack";
 
@@ -20,24 +21,35 @@ interface PromptOptions {
 	onSubmit: (text: string) => Promise<unknown>;
 }
 
-export function showPromptSheet(options: PromptOptions): void {
-	openSheet(options.title, (close) => <Prompt {...options} onClose={close} />, {
+interface PromptValues {
+	text: string;
+}
+
+export function showPromptSheet({ initialText = "", ...options }: PromptOptions): void {
+	const form = createFormControl<PromptValues>({ defaultValues: { text: initialText } });
+	openSheet(options.title, (close) => <Prompt {...options} form={form} onClose={close} />, {
 		isPersistent: true,
+		confirmDismiss: async () => form.getValues("text") === initialText || confirmDiscard(),
 	});
+}
+
+interface PromptProps extends Omit<PromptOptions, "initialText"> {
+	form: ReturnType<typeof createFormControl<PromptValues>>;
+	onClose: () => void;
 }
 
 function Prompt({
 	title,
 	fieldLabel,
 	submitLabel,
-	initialText = "",
 	validate,
 	onSubmit,
+	form,
 	onClose,
-}: PromptOptions & { onClose: () => void }): ReactElement {
+}: PromptProps): ReactElement {
 	const { t } = useTranslation();
 	const { control, handleSubmit, setError, formState } = useForm({
-		defaultValues: { text: initialText },
+		formControl: form.formControl,
 	});
 	const submitText = handleSubmit(async ({ text }) => {
 		const message = validate?.(text);

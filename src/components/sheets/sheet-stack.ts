@@ -9,6 +9,8 @@ export interface SheetOptions {
 	onClose?: () => void;
 	/** Stops a drag or a tap outside from closing the sheet, so that typed text is not lost. */
 	isPersistent?: boolean;
+	/** Called on the system's back action. The sheet stays open when it resolves to false. */
+	confirmDismiss?: () => Promise<boolean>;
 }
 
 export interface Sheet extends SheetOptions {
@@ -52,6 +54,13 @@ export function closeSheet(id: string): void {
 		sheets.map((other) => (other === sheet ? { ...sheet, isClosing: true } : other)),
 	);
 	sheet.onClose?.();
+}
+
+/** Handles Android's back button and VoiceOver's escape gesture. */
+export async function dismissSheet({ id, confirmDismiss }: Sheet): Promise<void> {
+	if (!confirmDismiss || (await confirmDismiss())) {
+		closeSheet(id);
+	}
 }
 
 export function removeSheet(id: string): void {

@@ -7,7 +7,7 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-n
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { FADE_DURATION_MS, SNAP_SPRING } from "~/theme/motion";
-import { closeSheet, removeSheet, type Sheet } from "./sheet-stack";
+import { closeSheet, dismissSheet, removeSheet, type Sheet } from "./sheet-stack";
 
 const TOP_CLEARANCE = 24;
 
@@ -47,11 +47,11 @@ export function SheetView({ sheet, isTopSheet }: SheetViewProps): ReactElement {
 			return;
 		}
 		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			closeSheet(id);
+			void dismissSheet(sheet);
 			return true;
 		});
 		return () => subscription.remove();
-	}, [id, isTopSheet]);
+	}, [sheet, isTopSheet]);
 
 	return (
 		<View
@@ -59,7 +59,7 @@ export function SheetView({ sheet, isTopSheet }: SheetViewProps): ReactElement {
 			aria-label={sheet.label}
 			aria-modal={isTopSheet}
 			aria-hidden={!isTopSheet}
-			onAccessibilityEscape={close}
+			onAccessibilityEscape={() => dismissSheet(sheet)}
 			pointerEvents={isClosing ? "none" : "auto"}
 			style={styles.container}
 		>

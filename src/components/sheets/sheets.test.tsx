@@ -2,7 +2,7 @@ import { renderApp } from "@dev/testing/render-app";
 import { pressControl } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { beforeEach, expect, it } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Trash } from "iconsax-react-nativejs";
 import { DeviceEventEmitter, Platform } from "react-native";
 import { SourceError } from "~/core/sources/source-error";
@@ -59,4 +59,46 @@ it("keeps a prompt and its text when saving fails", async () => {
 
 	await screen.findByText("That didn't work. Please try again.");
 	expect(screen.getByLabelText("Name").props.value).toBe("Dawn");
+});
+
+async function openPromptAndGoBack(typedText: string): Promise<void> {
+	showPromptSheet({
+		title: "Rename",
+		fieldLabel: "Name",
+		submitLabel: "Save",
+		initialText: "Dusk",
+		onSubmit: () => Promise.resolve(),
+	});
+	fireEvent.changeText(await screen.findByDisplayValue("Dusk"), typedText);
+	performSystemBack("Rename");
+}
+
+function waitUntilPromptCloses(): Promise<void> {
+	return waitFor(() =>
+		expect(screen.queryByText("Rename", { includeHiddenElements: true })).toBeNull(),
+	);
+}
+
+it("keeps an edited prompt when the user declines to discard it on the back action", async () => {
+	await openPromptAndGoBack("Dawn");
+
+	await pressControl("Keep editing");
+
+	expect(await screen.findByDisplayValue("Dawn")).toBeTruthy();
+});
+
+it("closes an edited prompt when the user confirms the discard", async () => {
+	await openPromptAndGoBack("Dawn");
+
+	await pressControl("Discard");
+
+	await waitUntilPromptCloses();
+});
+
+it("closes an unchanged prompt on the back action without a confirmation", async () => {
+	await openPromptAndGoBack("Dusk");
+
+	await waitUntilPromptCloses();
+
+	expect(screen.queryByText("Discard your changes?")).toBeNull();
 });
