@@ -5,6 +5,7 @@ import {
 	createDownloadServices,
 	type DownloadServices,
 } from "./downloads/create-download-services";
+import { startCoverRefresh } from "./downloads/start-cover-refresh";
 import { BatchEnricher } from "./enrichment/batch-enricher";
 import { SongIdentifier } from "./enrichment/song-identifier";
 import type { Platform } from "./platform";
@@ -38,6 +39,7 @@ export async function createServices(platform: Platform): Promise<Services> {
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
+	startCoverRefresh(base);
 	startSourceRefresh(base);
 	return {
 		...base,

@@ -28,7 +28,7 @@ interface TransitionDetails {
 	sizeBytes?: number;
 }
 
-interface IdFilter {
+export interface IdFilter {
 	sourceId?: string;
 	failureCause?: FailureCause;
 	limit?: number;

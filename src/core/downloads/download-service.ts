@@ -5,7 +5,7 @@ import type { ReadonlyValue } from "../utilities/observable-value";
 import type { DownloadDependencies } from "./dependencies";
 import { DownloadFiles } from "./download-files";
 import { DownloadQueue } from "./download-queue";
-import { DownloadRepository, type DownloadRow } from "./download-repository";
+import { DownloadRepository, type DownloadRow, type IdFilter } from "./download-repository";
 import type { WaitReason } from "./network-policy";
 import { subscribeToSetting } from "./subscribe-to-setting";
 import type { FailureCause } from "./transfer-error";
@@ -71,7 +71,12 @@ export class DownloadService {
 			updateInBackground();
 		});
 		// A request can fail before the loss of its network is reported.
-		networkType.subscribe(() => updateInBackground(() => this.enqueueFailed("unreachable")));
+		networkType.subscribe(() =>
+			updateInBackground(() => this.enqueueFailed({ failureCause: "unreachable" })),
+		);
+		events.on("sourceConnected", (sourceId) =>
+			updateInBackground(() => this.enqueueFailed({ sourceId, failureCause: "unauthorized" })),
+		);
 	}
 
 	/** Also retries a failed track. */
@@ -142,8 +147,8 @@ export class DownloadService {
 		});
 	}
 
-	private async enqueueFailed(failureCause?: FailureCause): Promise<void> {
-		const trackIds = await this.repository.listTrackIds("failed", { failureCause });
+	private async enqueueFailed(filter?: IdFilter): Promise<void> {
+		const trackIds = await this.repository.listTrackIds("failed", filter);
 		await this.repository.applyEvent("enqueue", trackIds);
 	}
 

@@ -1,14 +1,16 @@
-import { createFakeFile } from "@dev/testing/audio-fixtures";
-import { listSongs } from "@dev/testing/connect-fake-source";
+import { createCoverImage, createFakeFile } from "@dev/testing/audio-fixtures";
+import { connectFakeSource, findSong, listSongs } from "@dev/testing/connect-fake-source";
 import {
 	downloadTracks,
 	holdTransfers,
 	launchWithRemoteSongs,
 	listAudioPaths,
 	readDownload,
+	waitUntilDownloadsEnd,
 } from "@dev/testing/download-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { waitUntil } from "@dev/testing/wait-until";
+import { getCoverPath } from "../covers/cover-files";
 import { LOCAL_SOURCE_ID } from "../models/source";
 
 const getDevice = useTestDevice();
@@ -88,4 +90,36 @@ test("deleting a kept download removes the song from the library", async () => {
 
 	expect(await listSongs(device.services)).toEqual([]);
 	expect(await listAudioPaths(device)).toEqual([]);
+});
+
+test("reconnecting a source retries its downloads that failed as unauthorized", async () => {
+	const device = getDevice();
+	const [song] = await launchWithRemoteSongs(device, ["A"]);
+	device.server.faults.isUnauthorized = true;
+	await downloadTracks(device.services, [song.id]);
+	device.server.faults.isUnauthorized = false;
+
+	await connectFakeSource(device, "navidrome", [song.file]);
+	await waitUntilDownloadsEnd(device.services);
+
+	expect(await readDownload(device, song.id)).toEqual(song.file.bytes);
+});
+
+test("a download that returns with a new id has its cover and lyrics offline", async () => {
+	const device = getDevice();
+	const options = { cover: await createCoverImage("teal"), lyricsText: "First line" };
+	const [song] = await launchWithRemoteSongs(device, ["A"], options);
+	const { scanner, covers, lyrics } = device.services;
+	await downloadTracks(device.services, [song.id]);
+	device.server.getLibrary("navidrome").files = [await createFakeFile(song.file.path, options)];
+
+	await scanner.scan(song.track.sourceId);
+	const track = await findSong(device.services, "A");
+	const coverPath = getCoverPath(track.coverRef ?? "", "thumbnail");
+	await waitUntil(() => device.fileSystem.getFileInfo(coverPath));
+	device.networkMonitor.networkType.set("none");
+
+	expect(track.coverRef).not.toBe(song.track.coverRef);
+	expect(await covers.getCoverUri(track.coverRef, "large")).not.toBeNull();
+	expect((await lyrics.getLyrics(track))?.lines).toMatchObject([{ text: "First line" }]);
 });

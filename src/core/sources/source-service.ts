@@ -52,7 +52,7 @@ export class SourceService {
 
 	/** Adds the source, or reconnects it with its library intact. Returns its id. */
 	async connect(connection: SourceConnection): Promise<string> {
-		const { platform, database, library } = this.dependencies;
+		const { platform, database, library, events } = this.dependencies;
 		const sourceId = `${connection.provider}-${hashText(connection.accountId).slice(0, 12)}`;
 		await platform.secureStore.set(getCredentialKey(sourceId), connection.credential);
 		await library.writeTracks((transaction) => upsertSource(transaction, sourceId, connection));
@@ -63,6 +63,7 @@ export class SourceService {
 				stored.id === sourceId ? stored : (this.getSource(stored.id) ?? stored),
 			),
 		);
+		events.emit("sourceConnected", sourceId);
 		return sourceId;
 	}
 
