@@ -139,3 +139,15 @@ describe("a damaged saved queue launches paused with its valid items", () => {
 		expect(state).toEqual(["paused", "B", "AB"]);
 	});
 });
+
+test("the queue plays on after a rescan gives its tracks new remote ids", async () => {
+	await startQueue("navidrome");
+	const { playback, scanner } = device.services;
+	const library = device.server.getLibrary("navidrome");
+	library.files = library.files.map((file) => ({ ...file, id: file.id + 1000 }));
+	await scanner.scan(playback.nowPlaying.get()?.track?.sourceId as string);
+	playback.next();
+	playback.next();
+	await waitUntilPlaying(device, "C");
+	expect(await getQueueTitles(device)).toBe("ABC");
+});
