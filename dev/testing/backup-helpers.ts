@@ -2,6 +2,7 @@ import { mkdir, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { RequestHandler } from "express";
 import type { Services } from "~/core/create-services";
+import { TITLE_SORT } from "~/core/models/sort";
 import { type FakeAccount, FakeBackupApi } from "../servers/backend/fake-backup-api";
 import type { FakeFile } from "../servers/fake-library";
 import type { RecordedRequest } from "../servers/fake-providers-server";
@@ -11,8 +12,6 @@ import type { TestDevice } from "./test-device";
 
 export const TEST_EMAIL = "listener@tunebrook.test";
 export const DAY_MS = 24 * 60 * 60_000;
-
-const TITLE_SORT = { field: "title", isDescending: false } as const;
 
 /** A device with a fake backend on which TEST_EMAIL is a subscriber. */
 export class BackupFixture {

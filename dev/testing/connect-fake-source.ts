@@ -1,4 +1,5 @@
 import type { Services } from "~/core/create-services";
+import { TITLE_SORT } from "~/core/models/sort";
 import { LOCAL_SOURCE_ID } from "~/core/models/source";
 import type { Track } from "~/core/models/track";
 import { addFakeSource } from "../fakes/add-fake-source";
@@ -32,8 +33,7 @@ export async function scanPhoneFiles(
 
 /** All listed tracks, by title. */
 export function listSongs(services: Services): Promise<Track[]> {
-	const sort = { field: "title", isDescending: false } as const;
-	return services.library.listTracks({ kind: "songs", sort, isOfflineOnly: false });
+	return services.library.listTracks({ kind: "songs", sort: TITLE_SORT, isOfflineOnly: false });
 }
 
 export async function findSong(services: Services, title: string): Promise<Track> {

@@ -1,3 +1,4 @@
+import { TITLE_SORT } from "../models/sort";
 import { CURATED_CATEGORIES } from "../radio/station";
 import {
 	createAlbumItem,
@@ -11,7 +12,7 @@ import { isOffline, type RemoteDependencies } from "./dependencies";
 import type { BrowsableNode, NodeOfType } from "./media-node";
 import { createFixedList, loadPage, type PagedList } from "./paging";
 import type { BrowseItem } from "./protocol";
-import { listCollectionTrackIds, TITLE_SORT } from "./track-collections";
+import { listCollectionTrackIds } from "./track-collections";
 
 /** Android sends a list in one Binder transaction, which fails above 1 MB. */
 export const MAX_ITEM_COUNT = 100;

@@ -1,4 +1,5 @@
 import { createSortKey, parseSearchWords } from "../library/search-text";
+import { TITLE_SORT } from "../models/sort";
 import {
 	type CollectionNodeType,
 	createAlbumItem,
@@ -9,7 +10,7 @@ import {
 } from "./browse-items";
 import { isOffline, type RemoteDependencies } from "./dependencies";
 import type { BrowseItem, MediaKind } from "./protocol";
-import { createSongNode, TITLE_SORT } from "./track-collections";
+import { createSongNode } from "./track-collections";
 
 export interface Candidate {
 	kind: MediaKind;

@@ -1,11 +1,10 @@
 import { queryIds } from "../database/query-helpers";
-import type { Sort } from "../models/sort";
+import { TITLE_SORT } from "../models/sort";
 import type { Track } from "../models/track";
 import type { QueueContext } from "../playback/queue";
 import { isOffline, type RemoteServices } from "./dependencies";
 import type { NodeOfType, TrackCollection } from "./media-node";
 
-export const TITLE_SORT: Sort = { field: "title", isDescending: false };
 const RECENTLY_PLAYED_RANGE = { offset: 0, limit: 50 };
 
 async function listAllTrackIds(

@@ -1,5 +1,5 @@
 import type { LibraryService } from "../library/library-service";
-import type { Sort } from "../models/sort";
+import { TITLE_SORT } from "../models/sort";
 import { isTrackPlayable, type Track } from "../models/track";
 import type { NetworkType } from "../platform/device";
 import type { ReadonlyValue } from "../utilities/observable-value";
@@ -38,8 +38,7 @@ export class SampleFeed {
 		const isOnline = networkType.get() !== "none";
 		if (this.remainingTrackIds.length === 0 || isOnline !== this.wasOnline) {
 			this.wasOnline = isOnline;
-			const sort: Sort = { field: "title", isDescending: false };
-			const list = { kind: "songs", sort, isOfflineOnly: !isOnline } as const;
+			const list = { kind: "songs", sort: TITLE_SORT, isOfflineOnly: !isOnline } as const;
 			this.remainingTrackIds = await library.listTrackIds(list);
 		}
 		const trackIds: number[] = [];

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type Sort, sortSchema } from "../models/sort";
+import { sortSchema, TITLE_SORT } from "../models/sort";
 import type { KeyValueStore } from "../platform/stores";
 import type { ObservableValue } from "../utilities/observable-value";
 import { createStoredValue } from "../utilities/stored-value";
@@ -9,7 +9,6 @@ export const LIBRARY_TABS = ["songs", "albums", "playlists", "favorites"] as con
 export const DOWNLOAD_QUALITIES = ["original", "high", "medium", "low"] as const;
 export const CACHE_LIMITS_MEGABYTES = [250, 500, 1000, 2000] as const;
 
-const TITLE_SORT: Sort = { field: "title", isDescending: false };
 const tabSortSchema = sortSchema.catch(TITLE_SORT);
 const tabSortsSchema = z.object({
 	songs: tabSortSchema,
