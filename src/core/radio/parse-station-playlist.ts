@@ -1,4 +1,4 @@
-import { parseHttpUrl } from "./http-url";
+import { parseHttpUrl } from "../utilities/http-url";
 
 const PLS_ENTRY_PATTERN = /^File\d+\s*=(.+)/i;
 /** A path without spaces or markup. Anything else without a scheme is an error page's text. */

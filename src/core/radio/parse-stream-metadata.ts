@@ -1,7 +1,7 @@
 import type { StreamMetadata } from "../platform/audio-engine";
+import { parseHttpUrl } from "../utilities/http-url";
 import { getExtension } from "../utilities/paths";
 import { cleanStreamText } from "./clean-stream-text";
-import { parseHttpUrl } from "./http-url";
 import { isContentTitle, parseStreamTitle, type TitleFields } from "./parse-stream-title";
 
 const IMAGE_EXTENSIONS = ["jpg", "jpeg", "png", "webp"];

@@ -5,6 +5,7 @@ import type { CoreEvents } from "../events";
 import type { Platform } from "../platform";
 import type { NetworkType } from "../platform/device";
 import type { PlaybackController } from "../playback/playback-controller";
+import { parseHttpUrl } from "../utilities/http-url";
 import { ObservableValue, type ReadonlyValue } from "../utilities/observable-value";
 import { listCuratedStations, preferCuratedStation, type StationFilter } from "./curated-stations";
 import {
@@ -13,7 +14,6 @@ import {
 	mergeFavoriteStations,
 	moveFavoriteStation,
 } from "./favorite-stations";
-import { parseHttpUrl } from "./http-url";
 import { RadioMode, type RadioState } from "./radio-mode";
 import { type Station, stationSchema } from "./station";
 

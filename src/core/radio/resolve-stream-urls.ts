@@ -1,7 +1,7 @@
 import type { Platform } from "../platform";
 import { throwIfCancelled } from "../utilities/async";
+import { parseHttpUrl } from "../utilities/http-url";
 import { getExtension } from "../utilities/paths";
-import { parseHttpUrl } from "./http-url";
 import { isHlsPlaylist, parseStationPlaylist } from "./parse-station-playlist";
 
 const PLAYLIST_EXTENSIONS = ["m3u", "pls"];

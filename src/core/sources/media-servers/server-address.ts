@@ -1,3 +1,4 @@
+import { parseHttpUrl } from "../../utilities/http-url";
 import { SignInError } from "./sign-in-error";
 
 const MAX_ADDRESS_LENGTH = 2000;
@@ -10,15 +11,6 @@ export interface AddressCandidates {
 	origins: string[];
 	/** Each is empty or starts with "/", and has no trailing slash. */
 	paths: string[];
-}
-
-function parseHttpUrl(text: string): URL | null {
-	try {
-		const url = new URL(text);
-		return url.protocol === "http:" || url.protocol === "https:" ? url : null;
-	} catch {
-		return null;
-	}
 }
 
 /** Lists where the server may be. An address with a scheme is tried with that scheme alone. */

@@ -1,4 +1,4 @@
-/** Returns null for any other scheme, so text from a station cannot name a file on the phone. */
+/** Returns null for any other scheme, so that untrusted text cannot name a file on the phone. */
 export function parseHttpUrl(text: string, baseUrl?: string): URL | null {
 	try {
 		const url = new URL(text, baseUrl);
