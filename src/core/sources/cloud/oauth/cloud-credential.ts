@@ -1,7 +1,6 @@
 import { z } from "zod";
-import { SourceError } from "../../source-error";
 
-const credentialSchema = z.object({
+export const cloudCredentialSchema = z.object({
 	accessToken: z.string(),
 	refreshToken: z.string().nullable(),
 	/** Null for an access token that lasts until it is revoked. */
@@ -10,12 +9,4 @@ const credentialSchema = z.object({
 	apiHostname: z.string(),
 });
 
-export type CloudCredential = z.infer<typeof credentialSchema>;
-
-export function parseCredential(text: string): CloudCredential {
-	try {
-		return credentialSchema.parse(JSON.parse(text));
-	} catch {
-		throw new SourceError("unauthorized", "The stored credential is not a cloud credential.");
-	}
-}
+export type CloudCredential = z.infer<typeof cloudCredentialSchema>;

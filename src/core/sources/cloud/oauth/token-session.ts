@@ -1,6 +1,7 @@
 import type { Clock } from "../../../platform/device";
+import { readCredential } from "../../read-credential";
 import type { CredentialStore } from "../../source-client";
-import { type CloudCredential, parseCredential } from "./cloud-credential";
+import { type CloudCredential, cloudCredentialSchema } from "./cloud-credential";
 
 /** A player keeps sending the token that it was given, so the token must outlast a track. */
 const EXPIRY_MARGIN_MS = 10 * 60_000;
@@ -60,8 +61,8 @@ export class TokenSession {
 		}
 	}
 
-	private async readCredential(): Promise<CloudCredential> {
-		return parseCredential(await this.dependencies.credentialStore.read());
+	private readCredential(): Promise<CloudCredential> {
+		return readCredential(this.dependencies.credentialStore, cloudCredentialSchema);
 	}
 
 	private isExpiring({ expiresAt }: CloudCredential): boolean {

@@ -2,6 +2,7 @@ import type { LyricLine } from "~/core/models/lyrics";
 import type { SourceDirectory } from "~/core/models/source";
 import type { TrackLocator } from "~/core/models/track";
 import { createUuid } from "~/core/utilities/identifiers";
+import { readCredential } from "../../read-credential";
 import type {
 	ListingOptions,
 	ListingPage,
@@ -12,7 +13,6 @@ import { MediaServerClient } from "../media-server-client";
 import {
 	COVER_SIZE_PIXELS,
 	convertNotFoundToEmptyList,
-	readCredential,
 	type ServerClientContext,
 } from "../server-requests";
 import { PlexApi, plexCredentialSchema } from "./plex-api";

@@ -1,6 +1,7 @@
 import type { LyricLine } from "~/core/models/lyrics";
 import type { SourceDirectory } from "~/core/models/source";
 import type { TrackLocator } from "~/core/models/track";
+import { readCredential } from "../../read-credential";
 import type {
 	ListingOptions,
 	ListingPage,
@@ -11,7 +12,6 @@ import { MediaServerClient } from "../media-server-client";
 import {
 	COVER_SIZE_PIXELS,
 	convertNotFoundToEmptyList,
-	readCredential,
 	type ServerClientContext,
 } from "../server-requests";
 import { SubsonicApi, subsonicCredentialSchema } from "./subsonic-api";
