@@ -1,8 +1,9 @@
 import { z } from "zod";
 import type { DirectoryEntry } from "../../file-tree/file-tree-driver";
-import { type CursorPage, collectPages, iteratePages } from "../../paging";
-import { type CloudApi, createLinkRequest } from "../cloud-api";
+import type { CursorPage } from "../../paging";
+import type { CloudApi } from "../cloud-api";
 import { type CloudDrive, isoTimeSchema, linkSchema } from "../cloud-drive";
+import { createLinkDriver } from "../create-link-driver";
 import { AuthorizationCodeFlow } from "../oauth/authorization-code-flow";
 
 const API_HOSTNAME = "api.box.com";
@@ -72,13 +73,5 @@ export const box: CloudDrive = {
 		const user = await api.requestJson({ path: "/2.0/users/me" }, userSchema);
 		return { id: user.id, email: user.login };
 	},
-	createDriver: (api) => ({
-		canTranscode: false,
-		listEntries: (directoryId, signal) =>
-			collectPages(
-				iteratePages((cursor: string | null) => fetchPage(api, directoryId, cursor, signal)),
-			),
-		resolveStreamRequest: async (track) => createLinkRequest(await fetchLink(api, track.remoteId)),
-		readFile: async (fileId) => api.readLink(await fetchLink(api, fileId)),
-	}),
+	createDriver: (api) => createLinkDriver(api, { fetchPage, fetchLink }),
 };

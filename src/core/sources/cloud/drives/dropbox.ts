@@ -1,10 +1,11 @@
 import type { AxiosResponse } from "axios";
 import { type ZodType, z } from "zod";
 import type { DirectoryEntry } from "../../file-tree/file-tree-driver";
-import { type CursorPage, collectPages, iteratePages } from "../../paging";
+import type { CursorPage } from "../../paging";
 import { SourceError } from "../../source-error";
-import { type CloudApi, createLinkRequest } from "../cloud-api";
+import type { CloudApi } from "../cloud-api";
 import { type CloudDrive, isoTimeSchema, linkSchema } from "../cloud-drive";
+import { createLinkDriver } from "../create-link-driver";
 import { AuthorizationCodeFlow } from "../oauth/authorization-code-flow";
 
 const API_HOSTNAME = "api.dropboxapi.com";
@@ -112,13 +113,5 @@ export const dropbox: CloudDrive = {
 		const account = await callEndpoint(api, call, accountSchema);
 		return { id: account.account_id, email: account.email };
 	},
-	createDriver: (api) => ({
-		canTranscode: false,
-		listEntries: (directoryId, signal) =>
-			collectPages(
-				iteratePages((cursor: string | null) => fetchPage(api, directoryId, cursor, signal)),
-			),
-		resolveStreamRequest: async (track) => createLinkRequest(await fetchLink(api, track.remoteId)),
-		readFile: async (fileId) => api.readLink(await fetchLink(api, fileId)),
-	}),
+	createDriver: (api) => createLinkDriver(api, { fetchPage, fetchLink }),
 };

@@ -1,10 +1,11 @@
 import type { AxiosResponse } from "axios";
 import { z } from "zod";
 import type { DirectoryEntry } from "../../file-tree/file-tree-driver";
-import { type CursorPage, collectPages, iteratePages } from "../../paging";
+import type { CursorPage } from "../../paging";
 import { SourceError } from "../../source-error";
-import { type CloudApi, createLinkRequest } from "../cloud-api";
+import type { CloudApi } from "../cloud-api";
 import { type CloudDrive, isoTimeSchema, linkSchema } from "../cloud-drive";
+import { createLinkDriver } from "../create-link-driver";
 import { AuthorizationCodeFlow } from "../oauth/authorization-code-flow";
 
 const API_HOSTNAME = "graph.microsoft.com";
@@ -120,13 +121,5 @@ export const oneDrive: CloudDrive = {
 		const user = await api.requestJson({ path: "/v1.0/me" }, userSchema);
 		return { id: user.id, email: user.mail ?? user.userPrincipalName };
 	},
-	createDriver: (api) => ({
-		canTranscode: false,
-		listEntries: (directoryId, signal) =>
-			collectPages(
-				iteratePages((cursor: string | null) => fetchPage(api, directoryId, cursor, signal)),
-			),
-		resolveStreamRequest: async (track) => createLinkRequest(await fetchLink(api, track.remoteId)),
-		readFile: async (fileId) => api.readLink(await fetchLink(api, fileId)),
-	}),
+	createDriver: (api) => createLinkDriver(api, { fetchPage, fetchLink }),
 };
