@@ -1,14 +1,12 @@
 import { createCoverImage, createMp3 } from "@dev/testing/audio-fixtures";
 import fc from "fast-check";
+import { createMemoryFile } from "../tags/memory-file";
 import { measureMp3DurationMs } from "./measure-mp3-duration";
 
 const FRAME_DURATION_MS = 24;
 
 function measureBytes(bytes: Uint8Array): Promise<number> {
-	return measureMp3DurationMs({
-		sizeBytes: bytes.length,
-		read: async ({ offset, length }) => bytes.subarray(offset, offset + length),
-	});
+	return measureMp3DurationMs(createMemoryFile(bytes));
 }
 
 test("sums the frames after an ID3 tag, across several blocks", async () => {

@@ -24,7 +24,10 @@ export interface Id3Frame {
 
 /** Returns null when the file does not begin with an ID3v2 tag. */
 export async function readId3Header(file: RandomAccessFile): Promise<Id3Header | null> {
-	const bytes = await file.read({ offset: 0, length: ID3_HEADER_LENGTH });
+	return parseId3Header(await file.read({ offset: 0, length: ID3_HEADER_LENGTH }));
+}
+
+export function parseId3Header(bytes: Uint8Array): Id3Header | null {
 	if (readAscii(bytes, 0, 3) !== "ID3") {
 		return null;
 	}

@@ -18,7 +18,7 @@ const MPEG2_KBPS = [0, 8, 16, 24, 32, 40, 48, 56, 64, 80, 96, 112, 128, 144, 160
 /** By the header's version field: MPEG-2.5, reserved, MPEG-2, MPEG-1. */
 const SAMPLE_RATE_DIVISORS = [4, 0, 2, 1];
 
-interface FrameSpan {
+export interface FrameSpan {
 	byteCount: number;
 	seconds: number;
 }
@@ -81,9 +81,6 @@ function readFrame(bytes: Uint8Array, offset: number): FrameSpan | null {
 		return null;
 	}
 	const header = readInteger(bytes, offset, 4);
-	if (header >>> 21 !== 0x7ff) {
-		return null;
-	}
 	const isAdts = ((header >>> 16) & 0xfff6) === 0xfff0;
 	return isAdts ? readAdtsFrame(bytes, offset) : readMpegFrame(header);
 }
@@ -94,7 +91,11 @@ function readAdtsFrame(bytes: Uint8Array, offset: number): FrameSpan | null {
 	return sampleRate && byteCount > 7 ? { byteCount, seconds: 1024 / sampleRate } : null;
 }
 
-function readMpegFrame(header: number): FrameSpan | null {
+/** `header` is the first four bytes of a layer II or III frame. Returns null for other data. */
+export function readMpegFrame(header: number): FrameSpan | null {
+	if (header >>> 21 !== 0x7ff) {
+		return null;
+	}
 	const divisor = SAMPLE_RATE_DIVISORS[(header >>> 19) & 3];
 	const layer = 4 - ((header >>> 17) & 3);
 	const mpeg1Bitrates = layer === 2 ? MPEG1_LAYER2_KBPS : MPEG1_LAYER3_KBPS;
