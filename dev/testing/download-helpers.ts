@@ -2,6 +2,7 @@ import type { Request, RequestHandler } from "express";
 import type { Services } from "~/core/create-services";
 import { CACHE_DIRECTORY } from "~/core/downloads/cache-store";
 import { DOWNLOADS_DIRECTORY } from "~/core/downloads/download-files";
+import type { FailureCause } from "~/core/downloads/transfer-error";
 import { TRANSFERS_DIRECTORY } from "~/core/downloads/transfer-task";
 import type { DownloadState, Track } from "~/core/models/track";
 import type { FakeFile } from "../servers/fake-library";
@@ -58,6 +59,14 @@ export async function getDownloadStates(
 	trackIds: number[],
 ): Promise<DownloadState[]> {
 	return (await services.library.getTracks(trackIds)).map((track) => track.downloadState);
+}
+
+export async function findFailureCause(
+	downloads: Services["downloads"],
+	trackId: number,
+): Promise<FailureCause | null> {
+	const items = await downloads.listItems({ offset: 0, limit: 1000 });
+	return items.find((item) => item.track.id === trackId)?.failureCause ?? null;
 }
 
 export async function readDownload(

@@ -3,7 +3,12 @@ import { NodeSqlDatabase } from "@dev/node/node-sql-database";
 import { FakeProvidersServer, type RemoteProvider } from "@dev/servers/fake-providers-server";
 import { sendContent } from "@dev/servers/send-content";
 import { createCoverImage } from "@dev/testing/audio-fixtures";
-import { downloadTracks, launchWithRemoteSongs, readDownload } from "@dev/testing/download-helpers";
+import {
+	downloadTracks,
+	findFailureCause,
+	launchWithRemoteSongs,
+	readDownload,
+} from "@dev/testing/download-helpers";
 import type { TestDevice } from "@dev/testing/test-device";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { CLOUD_PROVIDERS, SERVER_PROVIDERS } from "../models/source";
@@ -49,7 +54,7 @@ async function exerciseSource(device: TestDevice, provider: RemoteProvider): Pro
 	device.server.getProvider(provider).revokeAccess();
 	await downloadTracks(device.services, [c.id]);
 	await scanner.scan(a.track.sourceId);
-	expect(await downloads.getFailureCause(c.id)).toBe("unauthorized");
+	expect(await findFailureCause(downloads, c.id)).toBe("unauthorized");
 }
 
 afterEach(() => jest.restoreAllMocks());

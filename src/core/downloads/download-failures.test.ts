@@ -2,6 +2,7 @@ import { createCoverImage, createFakeFile, createMp3 } from "@dev/testing/audio-
 import { connectFakeSource, findSong } from "@dev/testing/connect-fake-source";
 import {
 	downloadTracks,
+	findFailureCause,
 	getDownloadStates,
 	interceptTransfers,
 	launchWithRemoteSongs,
@@ -28,7 +29,7 @@ test.each([
 
 	await downloadTracks(device.services, [song.id]);
 
-	expect(await device.services.downloads.getFailureCause(song.id)).toBe("notAudio");
+	expect(await findFailureCause(device.services.downloads, song.id)).toBe("notAudio");
 	expect(await listAudioPaths(device)).toEqual([]);
 	device.server.interceptor = null;
 	await downloadTracks(device.services, [song.id]);
@@ -42,7 +43,7 @@ test("a server that answers every content request with plain text gives no downl
 
 	await downloadTracks(device.services, [song.id]);
 
-	expect(await device.services.downloads.getFailureCause(song.id)).toBe("notAudio");
+	expect(await findFailureCause(device.services.downloads, song.id)).toBe("notAudio");
 });
 
 const TRUNCATIONS: Record<string, (bytes: Uint8Array) => RequestHandler> = {
@@ -73,7 +74,7 @@ test.each(Object.entries(TRUNCATIONS))(
 		interceptTransfers(device, createHandler(file.bytes));
 
 		await downloadTracks(services, [id]);
-		expect(await services.downloads.getFailureCause(id)).toBe("incomplete");
+		expect(await findFailureCause(services.downloads, id)).toBe("incomplete");
 		expect(await listAudioPaths(device)).toEqual([]);
 
 		device.server.interceptor = null;
@@ -137,7 +138,7 @@ test("no transfer starts when it would leave the phone almost full", async () =>
 
 	await downloadTracks(device.services, [song.id]);
 
-	expect(await device.services.downloads.getFailureCause(song.id)).toBe("storageFull");
+	expect(await findFailureCause(device.services.downloads, song.id)).toBe("storageFull");
 	expect(device.downloader.startedRequests).toEqual([]);
 });
 
@@ -185,7 +186,7 @@ test("a file that is gone from its source fails alone", async () => {
 	await downloadTracks(device.services, [a.id, b.id]);
 
 	expect(await getDownloadStates(device.services, [a.id, b.id])).toEqual(["failed", "done"]);
-	expect(await device.services.downloads.getFailureCause(a.id)).toBe("notFound");
+	expect(await findFailureCause(device.services.downloads, a.id)).toBe("notFound");
 });
 
 test("a file that was retagged after the scan downloads at its new size", async () => {

@@ -4,7 +4,12 @@ import type { FakeFile } from "@dev/servers/fake-library";
 import type { RemoteProvider } from "@dev/servers/fake-providers-server";
 import { createMp3 } from "@dev/testing/audio-fixtures";
 import { connectFakeSource, listSongs } from "@dev/testing/connect-fake-source";
-import { downloadTracks, interceptTransfers, readDownload } from "@dev/testing/download-helpers";
+import {
+	downloadTracks,
+	findFailureCause,
+	interceptTransfers,
+	readDownload,
+} from "@dev/testing/download-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { SERVER_PROVIDERS } from "../models/source";
 import type { Track } from "../models/track";
@@ -84,6 +89,6 @@ test.each([
 
 		await downloadTrack(track);
 
-		expect(await getDevice().services.downloads.getFailureCause(track.id)).toBe(expectedCause);
+		expect(await findFailureCause(getDevice().services.downloads, track.id)).toBe(expectedCause);
 	},
 );

@@ -135,14 +135,6 @@ export class DownloadRepository {
 		);
 	}
 
-	async getFailureCause(trackId: number): Promise<FailureCause | null> {
-		const row = await this.dependencies.database.queryFirst<{ cause: FailureCause | null }>(
-			"SELECT download_failure_cause AS cause FROM tracks WHERE id = ?",
-			[trackId],
-		);
-		return row?.cause ?? null;
-	}
-
 	listStateTotals(): Promise<StateTotal[]> {
 		return this.dependencies.database.queryAll(
 			`SELECT download_state AS state, count(*) AS trackCount, total(download_size_bytes) AS sizeBytes

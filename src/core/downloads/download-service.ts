@@ -1,3 +1,4 @@
+import { attachTracks } from "../library/library-rows";
 import type { PageRange } from "../models/sort";
 import type { DownloadState, Track } from "../models/track";
 import { runInBackground } from "../utilities/async";
@@ -8,7 +9,6 @@ import { DownloadQueue } from "./download-queue";
 import { DownloadRepository, type DownloadRow, type IdFilter } from "./download-repository";
 import type { WaitReason } from "./network-policy";
 import { subscribeToSetting } from "./subscribe-to-setting";
-import type { FailureCause } from "./transfer-error";
 import type { TransferService } from "./transfer-service";
 
 export interface DownloadItem extends Omit<DownloadRow, "trackId"> {
@@ -119,10 +119,6 @@ export class DownloadService {
 		return this.queue.update(() => this.files.resetIfMissing(trackId));
 	}
 
-	getFailureCause(trackId: number): Promise<FailureCause | null> {
-		return this.repository.getFailureCause(trackId);
-	}
-
 	async getSummary(): Promise<DownloadSummary> {
 		const totals = await this.repository.listStateTotals();
 		const countTracks = (state: DownloadState): number =>
@@ -138,13 +134,7 @@ export class DownloadService {
 
 	/** Lists pending, then failed, then finished downloads. */
 	async listItems(page: PageRange): Promise<DownloadItem[]> {
-		const rows = await this.repository.listRows(page);
-		const tracks = await this.dependencies.library.getTracks(rows.map((row) => row.trackId));
-		const tracksById = new Map(tracks.map((track) => [track.id, track]));
-		return rows.flatMap(({ trackId, ...details }) => {
-			const track = tracksById.get(trackId);
-			return track ? [{ track, ...details }] : [];
-		});
+		return attachTracks(this.dependencies.database, await this.repository.listRows(page));
 	}
 
 	private async enqueueFailed(filter?: IdFilter): Promise<void> {
