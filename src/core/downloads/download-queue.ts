@@ -33,7 +33,7 @@ export class DownloadQueue {
 
 	constructor(private readonly dependencies: DownloadQueueDependencies) {}
 
-	/** Changes of download state and files take turns. Afterwards the jobs follow the new state. */
+	/** Serializes changes of download state and files. Afterwards the jobs follow the new state. */
 	update(changeState?: () => Promise<unknown>): Promise<void> {
 		return this.limitUpdates(async () => {
 			try {

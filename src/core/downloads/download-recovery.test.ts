@@ -17,7 +17,7 @@ import { waitUntil } from "@dev/testing/wait-until";
 
 const getDevice = useTestDevice();
 
-/** Commands take turns, so this one resolves after the launch's recovery and reconciliation. */
+/** Commands are serialized, so this one resolves after the launch's recovery and reconciliation. */
 function waitUntilRecovered(device: TestDevice): Promise<void> {
 	return device.services.downloads.enqueue([]);
 }

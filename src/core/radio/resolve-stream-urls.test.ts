@@ -55,7 +55,7 @@ it("closes an endless stream at a playlist's address, and gives the player that 
 	await waitUntil(() => getDevice().server.radio.listenerCount === 0);
 });
 
-it("gives up on a playlist that is incomplete after the timeout", async () => {
+it("aborts the request for a playlist that is incomplete after the timeout", async () => {
 	getDevice().server.interceptor = (_request, response) => {
 		response.write("/live\n");
 		getDevice().clock.advance(10_000);

@@ -81,7 +81,7 @@ it("reports a stream that never loads as unavailable, and retries on play", asyn
 	expect(getProblem()).toBeNull();
 });
 
-it("gives up on a server that accepts the connection and sends nothing", async () => {
+it("times out on a server that accepts the connection and sends nothing", async () => {
 	const device = getDevice();
 	device.server.interceptor = () => undefined;
 	device.services.radio.playStation(createStation(device, "One"));
@@ -142,7 +142,7 @@ it("resumes when the network returns", async () => {
 	expect(getProblem()).toBeNull();
 });
 
-it("gives up after nine failed reconnections", async () => {
+it("stops retrying after nine failed reconnections", async () => {
 	const device = getDevice();
 	await playStation(device, createStation(device, "One"));
 

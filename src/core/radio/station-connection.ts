@@ -36,7 +36,7 @@ export class StationConnection {
 	) {}
 
 	/**
-	 * Plays until the station is given up, and returns the reason. Only a station that has played
+	 * Plays until no retry remains, and returns the problem. Only a station that has played
 	 * is retried. Rejects with CancelledError when the signal aborts.
 	 */
 	async playStation(stationUrl: string): Promise<StationProblem> {

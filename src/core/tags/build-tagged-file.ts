@@ -75,7 +75,7 @@ async function findChanges(
 /** In a patch, undefined keeps a field and null removes it. */
 function createPatch(tags: Partial<EditableTags>): TagPatch {
 	const { title, artist, album, albumArtist, genre, year, trackNumber } = tags;
-	const toList = (value: string | null | undefined): string[] | null | undefined =>
+	const wrapInList = (value: string | null | undefined): string[] | null | undefined =>
 		typeof value === "string" ? [value] : value;
 	return {
 		title,
@@ -83,10 +83,10 @@ function createPatch(tags: Partial<EditableTags>): TagPatch {
 		year,
 		trackNumber,
 		artist,
-		artists: toList(artist),
+		artists: wrapInList(artist),
 		albumArtist,
-		albumArtists: toList(albumArtist),
-		genres: toList(genre),
+		albumArtists: wrapInList(albumArtist),
+		genres: wrapInList(genre),
 	};
 }
 

@@ -35,9 +35,9 @@ export function interpretTags(metadata: IAudioMetadata, durationSeconds: number)
 	const { common, format } = metadata;
 	return {
 		...interpretEditableTags(common),
-		discNumber: toPositiveInteger(common.discNumber),
+		discNumber: parsePositiveInteger(common.discNumber),
 		isCompilation: common.compilation === true,
-		durationMs: toPositiveInteger(Math.round(durationSeconds * 1000)) ?? 0,
+		durationMs: parsePositiveInteger(Math.round(durationSeconds * 1000)) ?? 0,
 		codec: interpretCodec(format),
 	};
 }
@@ -51,8 +51,8 @@ export function interpretEditableTags(
 		album: cleanText(common.album),
 		albumArtist: interpretCredit(common.albumArtist, common.albumArtists),
 		genre: joinValues(common.genres),
-		year: toPositiveInteger(common.year),
-		trackNumber: toPositiveInteger(common.trackNumber),
+		year: parsePositiveInteger(common.year),
+		trackNumber: parsePositiveInteger(common.trackNumber),
 	};
 }
 
@@ -92,7 +92,7 @@ function joinValues(values: string[] | undefined): string | null {
 	return cleanText([...distinctValues].join(VALUE_SEPARATOR));
 }
 
-function toPositiveInteger(value: number | undefined): number | null {
+function parsePositiveInteger(value: number | undefined): number | null {
 	return value !== undefined && Number.isSafeInteger(value) && value > 0 ? value : null;
 }
 

@@ -35,16 +35,16 @@ export async function parseAudioFile(
 		offset: offset + PICTURE_PREFIX_LENGTH,
 		length: length - PICTURE_PREFIX_LENGTH,
 	}));
-	const parse = (options: IOptions): Promise<IAudioMetadata> =>
+	const parseMetadata = (options: IOptions): Promise<IAudioMetadata> =>
 		runParser(file, format, skippedRanges, options);
 
 	// Ogg states its duration only on its last page, which the `duration` option looks up.
 	const isOgg = readAscii(await file.read({ offset: 0, length: 4 }), 0, 4) === "OggS";
 	// The tags at the end of a file cost a request, so they are read only when they can add a name.
-	let metadata = await parse({ skipPostHeaders: true, duration: isOgg });
+	let metadata = await parseMetadata({ skipPostHeaders: true, duration: isOgg });
 	const { title, artist, album } = metadata.common;
 	if (!isOgg && metadata.format.tagTypes.length > 0 && !(title && artist && album)) {
-		metadata = await parse({});
+		metadata = await parseMetadata({});
 	}
 
 	const isMpeg = /^(MPEG|ADTS)/.test(metadata.format.container ?? "");
@@ -57,7 +57,7 @@ export async function parseAudioFile(
 	if (isMpeg && file.sizeBytes > MAX_COUNTED_BYTES) {
 		return { metadata, durationSeconds: await estimateMpegSeconds(file) };
 	}
-	const counted = await parse({ duration: true, skipCovers: true });
+	const counted = await parseMetadata({ duration: true, skipCovers: true });
 	return { metadata, durationSeconds: counted.format.duration ?? 0 };
 }
 
