@@ -79,7 +79,12 @@ const styles = StyleSheet.create((theme) => ({
 		gap: theme.space(isNarrow ? 0.5 : 1),
 		paddingHorizontal: SCREEN_MARGIN,
 	}),
-	target: { minHeight: TOUCH_TARGET_SIZE, justifyContent: "center" },
+	// The padding keeps two rows apart when large text makes a chip taller than the target.
+	target: {
+		minHeight: TOUCH_TARGET_SIZE,
+		justifyContent: "center",
+		paddingVertical: theme.space(0.5),
+	},
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",

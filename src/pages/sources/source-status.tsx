@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Source } from "~/core/models/source";
 import { Text } from "~/primitives/text";
 import { formatRelativeTime, joinDetails } from "~/state/format";
 import { useServices } from "~/state/services";
 import type { ColorName } from "~/theme/themes";
+
+const DOT_SIZE = 8;
 
 interface StatusDescription {
 	text: string;
@@ -40,9 +42,10 @@ function useStatusDescription(source: Source): StatusDescription {
 /** A colored dot and one line, such as "3,120 songs • scanned 2 h ago". */
 export function SourceStatus({ source }: { source: Source }): ReactElement {
 	const { text, color } = useStatusDescription(source);
+	const { fontScale } = useWindowDimensions();
 	return (
 		<View style={styles.row}>
-			<View style={styles.dot(color)} />
+			<View style={styles.dot(color, fontScale)} />
 			<Text variant="secondary" isTabular={source.status === "scanning"} style={styles.text}>
 				{text}
 			</Text>
@@ -52,10 +55,11 @@ export function SourceStatus({ source }: { source: Source }): ReactElement {
 
 const styles = StyleSheet.create((theme) => ({
 	row: { flexDirection: "row", gap: theme.space(0.75) },
-	dot: (color: ColorName) => ({
-		width: 8,
-		height: 8,
-		marginTop: 5,
+	dot: (color: ColorName, fontScale: number) => ({
+		width: DOT_SIZE,
+		height: DOT_SIZE,
+		// Centers the dot on the first line of text.
+		marginTop: (theme.typography.secondary.lineHeight * fontScale - DOT_SIZE) / 2,
 		borderRadius: theme.radius.full,
 		backgroundColor: theme.colors[color],
 	}),
