@@ -10,6 +10,8 @@ const ANIMATION_DURATION_MS = 600;
 /** On a busy machine a layout can take several slow frames to start its animation. */
 const LAYOUT_FRAME_COUNT = 8;
 
+type ThemeName = "light" | "dark";
+
 async function waitForAnimations(page: Page): Promise<void> {
 	await page.evaluate(async (frameCount) => {
 		for (let frame = 0; frame < frameCount; frame++) {
@@ -20,7 +22,7 @@ async function waitForAnimations(page: Page): Promise<void> {
 }
 
 /** Uses the app's setting, because Chromium can drop the event of an emulated color scheme. */
-function setTheme(page: Page, theme: "light" | "dark"): Promise<void> {
+function setTheme(page: Page, theme: ThemeName): Promise<void> {
 	return page.evaluate((name) => {
 		const { settings } = window.tunebrook.services;
 		settings.set({ ...settings.get(), theme: name });
@@ -41,9 +43,13 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 }
 
 /** Saves the current screen in both themes and sizes, and fails on serious accessibility violations. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+	page: Page,
+	name: string,
+	applyTheme = (theme: ThemeName): Promise<void> => setTheme(page, theme),
+): Promise<void> {
 	for (const theme of ["dark", "light"] as const) {
-		await setTheme(page, theme);
+		await applyTheme(theme);
 		for (const size of [SMALL_PHONE_SIZE, PHONE_SIZE]) {
 			await page.setViewportSize(size);
 			await waitForAnimations(page);

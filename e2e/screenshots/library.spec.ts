@@ -96,3 +96,18 @@ test("playlists and history", async ({ app, page }) => {
 	await page.getByRole("button", { name: /^History/ }).click();
 	await captureScreen(page, "playlists-history");
 });
+
+test("playlists fast scroller", async ({ app, page }) => {
+	await app.launch();
+	await page.evaluate(async () => {
+		for (const genre of ["Ambient", "Blues", "Folk", "Jazz", "Soul"]) {
+			for (let year = 2010; year < 2022; year++) {
+				await window.tunebrook.services.playlists.createPlaylist(`${genre} ${year}`);
+			}
+		}
+	});
+	await app.getTab("Playlists").click();
+	await app.getButton("New playlist").hover();
+	await expect(() => app.holdFastScroller(420)).toPass({ timeout: 60_000 });
+	await captureScreen(page, "playlists-fast-scroller");
+});

@@ -1,6 +1,7 @@
 import { expect } from "../support/fixtures";
 import { test } from "../support/lyrics-fixtures";
 import {
+	fillQueue,
 	getMiniPlayer,
 	holdStreams,
 	openPlayer,
@@ -101,6 +102,45 @@ test("Lyrics", async ({ app, page }) => {
 	await app.getButton("Fetch online").click();
 	await expect(page.getByText("No lyrics found")).toBeVisible();
 	await captureScreen(page, "lyrics-not-found");
+});
+
+test("Queue fast scroller", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Café del Mar", "Cairn", "Apogee", LONG_TITLE_QUERY]);
+	await fillQueue(app, 100_000, 0);
+	await openPlayer(app);
+	await app.getButton("Queue").click();
+	await app.getButton("Reorder song 3").hover();
+	await expect(() => app.holdFastScroller(420)).toPass({ timeout: 60_000 });
+	await captureScreen(page, "queue-fast-scroller");
+});
+
+test("Lyrics lookup failures", async ({ app, page, lyricsApi }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Above the Treeline"]);
+	await app.expectPlaying("Above the Treeline");
+	await pauseAt(app, 4000);
+	await openPlayer(app);
+	await app.getButton("Lyrics").click();
+	lyricsApi.failureStatus = 502;
+	await app.getButton("Fetch online").click();
+	await expect(page.getByText("Couldn't fetch lyrics")).toBeVisible();
+	await captureScreen(page, "lyrics-failed");
+	await app.setNetwork("none");
+	await app.getButton("Retry").click();
+	await expect(page.getByText("to look for lyrics")).toBeVisible();
+	await captureScreen(page, "lyrics-offline");
+});
+
+test("Samples offline", async ({ app, page }) => {
+	await app.launch();
+	await app.addSource("navidrome");
+	await app.setNetwork("none");
+	await app.getTab("Samples").click();
+	await expect(page.getByText("Samples needs songs")).toBeVisible();
+	await captureScreen(page, "samples-offline");
 });
 
 test("Samples", async ({ app, page }) => {

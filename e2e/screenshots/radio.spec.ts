@@ -66,3 +66,13 @@ test("station search without results", async ({ app, page }) => {
 	await app.setNetwork("none");
 	await captureScreen(page, "radio-search-offline");
 });
+
+test("station search on a slow server", async ({ app, page }) => {
+	await app.launch("/radio?tab=search");
+	// The request gets no response, and the stopped clock prevents its timeout.
+	await page.route(/\/radio\/search\?/, () => {});
+	await page.evaluate(() => window.tunebrook.device.clock.stopTimers());
+	await page.getByRole("searchbox").fill("jazz");
+	await expect(page.getByRole("progressbar")).toBeVisible();
+	await captureScreen(page, "radio-search-loading");
+});
