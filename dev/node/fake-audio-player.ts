@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
+import { fileURLToPath } from "node:url";
 import type { AxiosResponse } from "axios";
 import { parseBuffer } from "music-metadata";
 import type {
@@ -166,7 +167,7 @@ export class FakeAudioPlayer implements AudioPlayer {
 
 	private async receiveContent(): Promise<ReceivedContent> {
 		if (this.source.url.startsWith("file:")) {
-			const bytes = await readFile(new URL(this.source.url));
+			const bytes = await readFile(fileURLToPath(this.source.url));
 			return { bytes, declaredSizeBytes: bytes.length };
 		}
 		const response = await this.sendRequest();

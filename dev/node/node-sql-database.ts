@@ -22,7 +22,7 @@ export class NodeSqlDatabase implements SqlDatabase {
 	async run(sql: string, parameters: SqlValue[]): Promise<SqlRunResult> {
 		await yieldToEventLoop();
 		const result = this.connection.run(sql, parameters);
-		return { changeCount: result.changes, lastInsertId: Number(result.lastInsertRowid) };
+		return { changeCount: result.changes };
 	}
 
 	async queryAll<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {

@@ -9,6 +9,8 @@ export type CoreEventMap = {
 	dataChanged: DataTopic;
 	/** Rows were deleted from the tracks table, so files and queue items can refer to nothing. */
 	tracksRemoved: undefined;
+	/** Precedes `tracksRemoved`. Maps each deleted duplicate's id to the id of the surviving track. */
+	tracksMerged: ReadonlyMap<number, number>;
 	/** The id of a source that has a new credential. */
 	sourceConnected: string;
 };

@@ -8,7 +8,7 @@ export async function openSqlDatabase(directoryUri?: string): Promise<SqlDatabas
 		executeScript: (sql) => database.execAsync(sql),
 		async run(sql, parameters) {
 			const result = await database.runAsync(sql, parameters);
-			return { changeCount: result.changes, lastInsertId: result.lastInsertRowId };
+			return { changeCount: result.changes };
 		},
 		queryAll: (sql, parameters) => database.getAllAsync(sql, parameters),
 	};

@@ -29,7 +29,7 @@ export class Transaction implements SqlExecutor {
 }
 
 /**
- * All statements share one connection, so writes take turns: otherwise one would join, and roll
+ * All statements share one connection, so writes are serialized: otherwise one would join, and roll
  * back with, another caller's open transaction. Reads never wait for a write.
  */
 export class Database implements SqlExecutor {

@@ -2,7 +2,6 @@ export type SqlValue = string | number | null;
 
 export interface SqlRunResult {
 	changeCount: number;
-	lastInsertId: number;
 }
 
 /** One SQLite connection. Parameters bind to `?` and `?N` placeholders by position. */

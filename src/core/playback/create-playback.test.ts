@@ -140,6 +140,29 @@ describe("a damaged saved queue launches paused with its valid items", () => {
 	});
 });
 
+test("a duplicate that is queued during a rescan becomes the track that it merges into", async () => {
+	const [originalId] = await startQueue("navidrome");
+	const { playback, scanner, search, sources } = device.services;
+	const library = device.server.getLibrary("navidrome");
+	library.files = library.files.map((file) => ({ ...file, id: file.id + 1000 }));
+	const queueDuplicate = async (): Promise<void> => {
+		const { tracks } = await search.search("A");
+		const duplicate = tracks.find((track) => track.title === "A" && track.id !== originalId);
+		playback.addToQueue([duplicate.id]);
+	};
+	// The request for the second page waits until the duplicate from the first is queued.
+	const sourceId = playback.nowPlaying.get()?.track?.sourceId as string;
+	device.server.interceptor = async (request, _response, next) => {
+		if (Number(request.query.songOffset) > 0) {
+			await waitUntil(() => sources.getSource(sourceId).scanCounts.importedCount);
+			await queueDuplicate();
+		}
+		next();
+	};
+	await scanner.scan(sourceId);
+	expect(playback.queue.get().trackIds.at(-1)).toBe(originalId);
+});
+
 test("the queue plays on after a rescan gives its tracks new remote ids", async () => {
 	await startQueue("navidrome");
 	const { playback, scanner } = device.services;

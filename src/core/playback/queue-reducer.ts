@@ -15,6 +15,7 @@ export type QueueAction =
 	| { type: "move"; entryId: number; toIndex: number }
 	| { type: "remove" | "jump"; entryId: number }
 	| { type: "removeTracks"; trackIds: ReadonlySet<number> }
+	| { type: "mergeTracks"; survivingIds: ReadonlyMap<number, number> }
 	/** "shuffleAll" moves the current entry to the front and randomizes every other one. */
 	| { type: "shuffleUpcoming" | "shuffleAll"; seed: number }
 	| { type: "unshuffle" | "clear" };
@@ -140,6 +141,8 @@ export function reduceQueue(queue: Queue, action: QueueAction): Queue {
 			return removeEntry(queue, action.entryId);
 		case "removeTracks":
 			return removeTracks(queue, action.trackIds);
+		case "mergeTracks":
+			return { ...queue, trackIds: queue.trackIds.map((id) => action.survivingIds.get(id) ?? id) };
 		case "jump":
 			return jumpToEntry(queue, action.entryId);
 		case "shuffleUpcoming":

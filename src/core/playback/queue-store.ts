@@ -89,6 +89,7 @@ export class QueueStore implements ReadonlyValue<Queue> {
 		}
 		this.queue = queue;
 		if (
+			queue.trackIds !== previous.trackIds ||
 			queue.entryIds !== previous.entryIds ||
 			queue.originalEntryIds !== previous.originalEntryIds
 		) {

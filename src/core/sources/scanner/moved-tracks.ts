@@ -57,28 +57,34 @@ DELETE FROM temp.moved_tracks`;
 
 /**
  * Servers change ids, and users move files. Matches by path, then by tags and duration, and
- * returns the number of merged tracks.
+ * returns the surviving id for the id of each deleted duplicate.
  */
 export async function mergeMovedTracks(
 	transaction: Transaction,
 	sourceId: string,
-): Promise<number> {
+): Promise<Map<number, number>> {
+	const survivingIds = new Map<number, number>();
 	const missingTrack = await transaction.queryFirst(
 		"SELECT id FROM tracks WHERE source_id = ? AND missing_since IS NOT NULL LIMIT 1",
 		[sourceId],
 	);
 	if (!missingTrack) {
-		return 0;
+		return survivingIds;
 	}
 	await transaction.executeScript(
 		`CREATE TEMP TABLE moved_tracks AS SELECT id AS old_id, * FROM tracks WHERE FALSE;
 		CREATE INDEX temp.moved_tracks_by_id ON moved_tracks (id)`,
 	);
-	let mergedCount = 0;
 	for (const pairingSql of PAIRING_PHASES) {
-		mergedCount += (await transaction.run(pairingSql, [sourceId])).changeCount;
+		await transaction.run(pairingSql, [sourceId]);
+		const pairs = await transaction.queryAll<{ id: number; oldId: number }>(
+			"SELECT id, old_id AS oldId FROM temp.moved_tracks",
+		);
+		for (const { id, oldId } of pairs) {
+			survivingIds.set(id, oldId);
+		}
 		await transaction.executeScript(MERGE_SQL);
 	}
 	await transaction.executeScript("DROP TABLE temp.moved_tracks");
-	return mergedCount;
+	return survivingIds;
 }

@@ -138,9 +138,9 @@ export class SourceScan {
 		const { platform, library, events } = this.dependencies;
 		const now = platform.clock.now();
 		const { importedCount, unsupportedCount, unreadableCount } = this.counts;
-		const mergedCount = await library.writeTracks(async (transaction) => {
+		const survivingIds = await library.writeTracks(async (transaction) => {
 			await markMissingTracks(transaction, this.sourceId, this.listedRemoteIds, now);
-			const movedCount = await mergeMovedTracks(transaction, this.sourceId);
+			const movedIds = await mergeMovedTracks(transaction, this.sourceId);
 			await transaction.run(
 				`UPDATE sources SET status = 'connected', is_scan_pending = 0, last_scan_at = ?,
 					imported_count = ?, unsupported_count = ?, unreadable_count = ?,
@@ -148,9 +148,10 @@ export class SourceScan {
 				WHERE id = ?`,
 				[now, importedCount, unsupportedCount, unreadableCount, this.sourceId],
 			);
-			return movedCount;
+			return movedIds;
 		});
-		if (mergedCount > 0) {
+		if (survivingIds.size > 0) {
+			events.emit("tracksMerged", survivingIds);
 			events.emit("tracksRemoved");
 		}
 	}
