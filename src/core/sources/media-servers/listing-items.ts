@@ -3,7 +3,7 @@ import { throwIfCancelled } from "~/core/utilities/async";
 import type { ListedTrack, ListingPage } from "../source-client";
 
 /** Bounds the time for which one conversion blocks the JavaScript thread. */
-const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 250;
 /** What servers report in place of an absent tag. */
 const PLACEHOLDER_PATTERN = /^\[(unknown( artist| album)?|non-album tracks)\]$/i;
 

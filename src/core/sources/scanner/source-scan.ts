@@ -20,8 +20,8 @@ import {
 	storeTracks,
 } from "./track-store";
 
-/** Each batch is one transaction. Small ones show tracks early and let other writes through. */
-const LISTED_TAGS_BATCH_SIZE = 500;
+/** Each batch is one transaction. Small ones show tracks early and keep JavaScript responsive. */
+const LISTED_TAGS_BATCH_SIZE = 250;
 const FILE_TAGS_BATCH_SIZE = 64;
 const FILE_READ_CONCURRENCY = 16;
 
@@ -38,6 +38,7 @@ export interface ScanDependencies {
 export class SourceScan {
 	private readonly listedRemoteIds = new Set<string>();
 	private readonly limitFileReads = pLimit(FILE_READ_CONCURRENCY);
+	private pendingWrite: Promise<void> = Promise.resolve();
 	private readonly counts: ScanCounts = {
 		importedCount: 0,
 		unsupportedCount: 0,
@@ -51,6 +52,12 @@ export class SourceScan {
 	) {}
 
 	async run(client: SourceClient): Promise<void> {
+		await this.importDirectories(client).finally(() => this.pendingWrite);
+		throwIfCancelled(this.signal);
+		await this.finishListing();
+	}
+
+	private async importDirectories(client: SourceClient): Promise<void> {
 		const directories = await this.dependencies.sources.getScanDirectories(this.sourceId);
 		for (const directory of directories.filter(({ isIncluded }) => isIncluded)) {
 			// A descendant with its own choice is either excluded or listed in its own turn.
@@ -60,8 +67,6 @@ export class SourceScan {
 				await this.importPage(page);
 			}
 		}
-		throwIfCancelled(this.signal);
-		await this.finishListing();
 	}
 
 	private async importPage(page: ListingPage): Promise<void> {
@@ -80,9 +85,12 @@ export class SourceScan {
 	}
 
 	private async importBatch(batch: ListedTrack[]): Promise<void> {
-		const { platform, database, library, sources } = this.dependencies;
 		const remoteIds = batch.map((track) => track.remoteId);
-		const storedTracks = await readStoredTracks(database, this.sourceId, remoteIds);
+		const storedTracks = await readStoredTracks(
+			this.dependencies.database,
+			this.sourceId,
+			remoteIds,
+		);
 		const results = await Promise.all(
 			batch.map((listed) => this.resolveTags(listed, storedTracks.get(listed.remoteId))),
 		).finally(() => this.limitFileReads.clearQueue());
@@ -91,14 +99,23 @@ export class SourceScan {
 			const stored = storedTracks.get(track.listed.remoteId);
 			return !stored || !isStoredTrackCurrent(this.sourceId, stored, track);
 		});
+		this.counts.unreadableCount += batch.length - scannedTracks.length;
+		// SQLite has its own thread, so the next batch is prepared while this one is stored.
+		await this.pendingWrite;
 		throwIfCancelled(this.signal);
+		this.pendingWrite = this.storeBatch(changedTracks, scannedTracks.length);
+		// The next await of pendingWrite reports its failure.
+		this.pendingWrite.catch(() => undefined);
+	}
+
+	private async storeBatch(changedTracks: ScannedTrack[], importedCount: number): Promise<void> {
+		const { platform, library, sources } = this.dependencies;
 		if (changedTracks.length > 0) {
 			await library.writeTracks((transaction) =>
 				storeTracks(transaction, this.sourceId, changedTracks, platform.clock.now()),
 			);
 		}
-		this.counts.importedCount += scannedTracks.length;
-		this.counts.unreadableCount += batch.length - scannedTracks.length;
+		this.counts.importedCount += importedCount;
 		sources.publishChanges(this.sourceId, { scanCounts: { ...this.counts } });
 	}
 

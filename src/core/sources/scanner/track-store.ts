@@ -59,8 +59,6 @@ export function formatFileAssignments(incoming: string): string {
 	].join(", ");
 }
 
-/** Building this many rows blocks JavaScript for less than a frame. */
-const UPSERT_ROW_COUNT = 100;
 const SCANNED_COLUMNS = [...FILE_COLUMNS, ...TAG_COLUMNS];
 /** Materializing parses each row once; `value ->> N` would parse it for every column. */
 const UPSERT_TRACKS_SQL = `
@@ -159,17 +157,8 @@ export async function storeTracks(
 	tracks: ScannedTrack[],
 	addedAt: number,
 ): Promise<void> {
-	// SQLite has its own thread, so the next rows are built while it stores the previous ones.
-	let previousUpsert: Promise<unknown> | undefined;
-	for (let offset = 0; offset < tracks.length; offset += UPSERT_ROW_COUNT) {
-		const rows = tracks
-			.slice(offset, offset + UPSERT_ROW_COUNT)
-			.map((track) => createRowValues(sourceId, track));
-		const rowsJson = JSON.stringify(rows);
-		await previousUpsert;
-		previousUpsert = executor.run(UPSERT_TRACKS_SQL, [sourceId, addedAt, rowsJson]);
-	}
-	await previousUpsert;
+	const rows = tracks.map((track) => createRowValues(sourceId, track));
+	await executor.run(UPSERT_TRACKS_SQL, [sourceId, addedAt, JSON.stringify(rows)]);
 	const readTracks = tracks.filter((track) => track.embeddedLyrics);
 	if (readTracks.length > 0) {
 		await replaceEmbeddedLyrics(executor, sourceId, readTracks);
