@@ -1,7 +1,7 @@
 import { expect, test } from "../support/fixtures";
 import { captureScreen } from "./capture-screen";
 
-test("failed start", async ({ backend, page }) => {
+test("failed start", async ({ app: { page }, backend }) => {
 	await page.route(`${backend.url}/**`, (route) => route.abort());
 	await captureScreen(page, "startup-error", async (colorScheme) => {
 		// No settings exist before the services start, so the page loads with the system's theme.
