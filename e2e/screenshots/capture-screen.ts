@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
+import { runWithLargeText } from "./large-text";
 
 const OUTPUT_DIRECTORY = resolve(__dirname, "../../screenshots");
 const PHONE_SIZE = { width: 390, height: 844 };
@@ -42,7 +43,15 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 		);
 }
 
-/** Saves the current screen in both themes and sizes, and fails on serious accessibility violations. */
+async function saveScreenshot(page: Page, fileStem: string): Promise<void> {
+	await waitForAnimations(page);
+	await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileStem}.png` });
+}
+
+/**
+ * Saves the current screen in both themes and sizes, and with large text.
+ * Fails on serious accessibility violations.
+ */
 export async function captureScreen(
 	page: Page,
 	name: string,
@@ -52,11 +61,9 @@ export async function captureScreen(
 		await applyTheme(theme);
 		for (const size of [SMALL_PHONE_SIZE, PHONE_SIZE]) {
 			await page.setViewportSize(size);
-			await waitForAnimations(page);
-			await page.screenshot({
-				path: `${OUTPUT_DIRECTORY}/${name}-${theme}-${size.width}.png`,
-			});
+			await saveScreenshot(page, `${name}-${theme}-${size.width}`);
 		}
 		expect.soft(await listSeriousViolations(page), `${name} (${theme})`).toEqual([]);
 	}
+	await runWithLargeText(page, () => saveScreenshot(page, `${name}-large-text`));
 }
