@@ -54,7 +54,7 @@ test("backup states", async ({ app, page, apiServer }) => {
 	await app.getButton("Cancel").click();
 
 	await app.setNetwork("none");
-	await expect(page.getByText(/You're offline, or the server/)).toBeVisible();
+	await expect(page.getByText(/You're offline\. Connect/)).toBeVisible();
 	await captureScreen(page, "backup-offline");
 	await page.route(`${apiServer.url}/entitlement`, (route) => route.abort(), { times: 1 });
 	await app.setNetwork("wifi");

@@ -88,7 +88,7 @@ test("a refresh that fails on the network keeps the session", async () => {
 	device.clock.advance(31 * DAY_MS);
 	device.server.faults.isUnreachable = true;
 	await expect(services.account.send(ENTITLEMENT_REQUEST)).rejects.toMatchObject({
-		reason: "offline",
+		reason: "unreachable",
 	});
 
 	device.server.faults.isUnreachable = false;

@@ -10,8 +10,8 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 export type ApiSchemas = components["schemas"];
 
-/** "offline" also covers a server that cannot be reached. */
-export type ApiErrorReason = "notConfigured" | "offline" | "timeout" | "rejected";
+/** "offline" means that the phone has no network; "unreachable" that it has one. */
+export type ApiErrorReason = "notConfigured" | "offline" | "unreachable" | "timeout" | "rejected";
 
 export interface ApiRejection {
 	status: number;
@@ -33,6 +33,10 @@ export class ApiError extends Error {
 export interface ApiRequest extends Omit<AxiosRequestConfig, "url" | "baseURL" | "signal"> {
 	url: keyof paths;
 	signal?: AbortSignal;
+}
+
+export function hasApiErrorCode(error: unknown, ...codes: string[]): boolean {
+	return error instanceof ApiError && codes.some((code) => code === error.rejection?.code);
 }
 
 interface ApiDependencies {
@@ -57,18 +61,23 @@ export class ApiClient {
 		return response;
 	}
 
-	private async sendRequest<Body>(request: ApiRequest): Promise<AxiosResponse<Body>> {
+	/** Throws the ApiError with which any request would fail now. */
+	assertAvailable(): void {
 		const { platform, networkType } = this.dependencies;
-		const { apiUrl } = platform.configuration;
-		if (apiUrl === null) {
+		if (platform.configuration.apiUrl === null) {
 			throw new ApiError("notConfigured");
 		}
 		if (networkType.get() === "none") {
 			throw new ApiError("offline");
 		}
+	}
+
+	private async sendRequest<Body>(request: ApiRequest): Promise<AxiosResponse<Body>> {
+		const { platform } = this.dependencies;
+		this.assertAvailable();
 		try {
 			return await platform.httpClient.request<Body>({
-				baseURL: apiUrl,
+				baseURL: platform.configuration.apiUrl ?? undefined,
 				timeout: REQUEST_TIMEOUT_MS,
 				transitional: { clarifyTimeoutError: true },
 				validateStatus: null,
@@ -76,7 +85,10 @@ export class ApiClient {
 			});
 		} catch (error) {
 			throwIfCancelled(request.signal);
-			throw new ApiError((error as { code?: string }).code === "ETIMEDOUT" ? "timeout" : "offline");
+			// The phone can lose its network during the request.
+			this.assertAvailable();
+			const isTimeout = (error as { code?: string }).code === "ETIMEDOUT";
+			throw new ApiError(isTimeout ? "timeout" : "unreachable");
 		}
 	}
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { ApiError, type ApiSchemas } from "../api/api-client";
+import { ApiError, type ApiSchemas, hasApiErrorCode } from "../api/api-client";
 import type { AccountApi } from "../platform/billing";
 import type { Clock } from "../platform/device";
 import { sleep } from "../utilities/async";
@@ -20,10 +20,6 @@ export type BackupMeta = z.infer<typeof backupMetaSchema>;
 export interface SerializedBackup {
 	text: string;
 	sizeBytes: number;
-}
-
-export function hasApiErrorCode(error: unknown, ...codes: string[]): boolean {
-	return error instanceof ApiError && codes.some((code) => code === error.rejection?.code);
 }
 
 function isTransient(error: unknown): boolean {

@@ -1,8 +1,9 @@
 import type { AccountService } from "../account/account-service";
+import { hasApiErrorCode } from "../api/api-client";
 import type { Platform } from "../platform";
 import { ObservableValue } from "../utilities/observable-value";
 import { createStoredValue } from "../utilities/stored-value";
-import { BackupApi, type BackupMeta, backupMetaSchema, hasApiErrorCode } from "./backup-api";
+import { BackupApi, type BackupMeta, backupMetaSchema } from "./backup-api";
 import { parseBackupDocument } from "./backup-document";
 import { BackupError } from "./backup-error";
 import {

@@ -84,10 +84,9 @@ export class BatchEnricher {
 				lookUpTrack: (track) => this.pacedLookup.lookUpRecording(track, signal),
 			});
 		} catch (error) {
-			const isOnline = this.dependencies.networkType.get() !== "none";
 			return error instanceof CancelledError
 				? null
-				: { outcome: "failed", reason: classifyFailure(error, isOnline) };
+				: { outcome: "failed", reason: classifyFailure(error) };
 		}
 	}
 }

@@ -29,30 +29,17 @@ const FAILURE_BY_STATUS: Record<number, CatalogFailure> = {
 	503: "busy",
 };
 
-/** Returns why no request can be sent now, or null. */
-export function getUnavailableReason(
-	apiUrl: string | null,
-	isOnline: boolean,
-): "notConfigured" | "offline" | null {
-	if (apiUrl === null) {
-		return "notConfigured";
-	}
-	return isOnline ? null : "offline";
-}
-
-/** `isOnline` tells a phone without a network from a server that does not answer. */
-export function classifyFailure(error: unknown, isOnline: boolean): CatalogFailure {
+export function classifyFailure(error: unknown): CatalogFailure {
 	if (error instanceof CatalogError) {
 		return error.failure;
 	}
 	if (!(error instanceof ApiError)) {
 		return "unknown";
 	}
-	if (error.reason === "notConfigured") {
-		return "notConfigured";
-	}
 	if (error.rejection === null) {
-		return isOnline ? "unreachable" : "offline";
+		return error.reason === "notConfigured" || error.reason === "offline"
+			? error.reason
+			: "unreachable";
 	}
 	return error.rejection.code === "IDENTIFICATION_UNAVAILABLE"
 		? "identificationUnavailable"

@@ -1,8 +1,6 @@
 import { type ApiClient, ApiError } from "../api/api-client";
 import type { Platform } from "../platform";
-import type { NetworkType } from "../platform/device";
 import { sleep } from "../utilities/async";
-import type { ReadonlyValue } from "../utilities/observable-value";
 import { type LookupQuery, type LookupResult, lookUpRecording } from "./catalog-match";
 
 export const LOOKUP_INTERVAL_MS = 1000;
@@ -11,7 +9,6 @@ const MAX_RATE_LIMITED_ATTEMPTS = 3;
 export interface PacedLookupDependencies {
 	platform: Pick<Platform, "clock">;
 	api: Pick<ApiClient, "send">;
-	networkType: ReadonlyValue<NetworkType>;
 }
 
 /** Sends one look-up a second, waits for Retry-After, and waits while the phone is offline. */
@@ -21,7 +18,7 @@ export class PacedLookup {
 	constructor(private readonly dependencies: PacedLookupDependencies) {}
 
 	async lookUpRecording(query: LookupQuery, signal: AbortSignal): Promise<LookupResult> {
-		const { platform, api, networkType } = this.dependencies;
+		const { platform, api } = this.dependencies;
 		let rateLimitedCount = 0;
 		while (true) {
 			await sleep(platform.clock, Math.max(this.nextRequestAt - platform.clock.now(), 0), signal);
@@ -36,7 +33,7 @@ export class PacedLookup {
 				const shouldRetry =
 					error.rejection?.status === 429
 						? ++rateLimitedCount < MAX_RATE_LIMITED_ATTEMPTS
-						: error.reason === "offline" && networkType.get() === "none";
+						: error.reason === "offline";
 				if (!shouldRetry) {
 					throw error;
 				}

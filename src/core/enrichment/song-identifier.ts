@@ -1,12 +1,10 @@
 import pLimit from "p-limit";
 import type { ApiClient, ApiSchemas } from "../api/api-client";
 import type { Platform } from "../platform";
-import type { NetworkType } from "../platform/device";
 import type { PlaybackController } from "../playback/playback-controller";
 import { sleep, throwIfCancelled } from "../utilities/async";
-import type { ReadonlyValue } from "../utilities/observable-value";
 import { getParentPath } from "../utilities/paths";
-import { CatalogError, getUnavailableReason } from "./catalog-failure";
+import { CatalogError } from "./catalog-failure";
 
 export const RECORDING_DURATION_MS = 10_000;
 export const RECORDING_PATH = "recordings/identification.m4a";
@@ -30,13 +28,9 @@ export interface IdentificationOptions {
 }
 
 interface SongIdentifierDependencies {
-	platform: Pick<
-		Platform,
-		"audioRecorder" | "clock" | "configuration" | "fileSystem" | "permissions"
-	>;
-	api: Pick<ApiClient, "send">;
+	platform: Pick<Platform, "audioRecorder" | "clock" | "fileSystem" | "permissions">;
+	api: Pick<ApiClient, "send" | "assertAvailable">;
 	playback: Pick<PlaybackController, "status" | "play" | "pause">;
-	networkType: ReadonlyValue<NetworkType>;
 }
 
 /** Identifies the song that the microphone hears. */
@@ -72,12 +66,8 @@ export class SongIdentifier {
 	}
 
 	private async checkPreconditions(): Promise<void> {
-		const { platform, networkType } = this.dependencies;
-		const isOnline = networkType.get() !== "none";
-		const unavailableReason = getUnavailableReason(platform.configuration.apiUrl, isOnline);
-		if (unavailableReason) {
-			throw new CatalogError(unavailableReason);
-		}
+		const { platform, api } = this.dependencies;
+		api.assertAvailable();
 		if ((await platform.permissions.request("microphone")) !== "granted") {
 			throw new CatalogError("microphoneDenied");
 		}

@@ -7,7 +7,7 @@ import { Banner } from "~/components/banner";
 import { ScrollScreen } from "~/components/screen/screen";
 import { SectionHeader } from "~/components/section-header";
 import { getRestoreDeadline } from "~/core/account/subscription-service";
-import { hasApiErrorCode } from "~/core/backup/backup-api";
+import { hasApiErrorCode } from "~/core/api/api-client";
 import { useIsOnline } from "~/state/device";
 import { formatDate } from "~/state/format";
 import { useServices } from "~/state/services";

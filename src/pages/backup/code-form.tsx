@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from "~/core/account/sign-in-input";
-import { hasApiErrorCode } from "~/core/backup/backup-api";
+import { hasApiErrorCode } from "~/core/api/api-client";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 import { TextField } from "~/primitives/text-field";

@@ -47,5 +47,7 @@ export function describeBackupError(error: unknown): string {
 	if (error.rejection) {
 		return describeRejection(error.rejection);
 	}
-	return t(error.reason === "timeout" ? "errors.timeout" : "errors.offline");
+	return t(
+		`errors.${error.reason === "offline" || error.reason === "timeout" ? error.reason : "unreachable"}`,
+	);
 }

@@ -18,12 +18,13 @@ export function FailureBanner({ error, onRetry }: FailureBannerProps): ReactElem
 	if (!error || error instanceof CancelledError) {
 		return null;
 	}
-	const isOffline = error instanceof ApiError && error.reason === "offline";
+	const isDisconnected =
+		error instanceof ApiError && (error.reason === "offline" || error.reason === "unreachable");
 	const canRetry = !(error instanceof BackupError);
 	return (
 		<Banner
-			tone={isOffline ? "warning" : "error"}
-			icon={isOffline ? CloudCross : Warning2}
+			tone={isDisconnected ? "warning" : "error"}
+			icon={isDisconnected ? CloudCross : Warning2}
 			message={describeBackupError(error)}
 			action={canRetry ? { label: t("actions.retry"), onPress: () => onRetry() } : undefined}
 		/>

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { router, useNavigation } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { type BackupMeta, hasApiErrorCode } from "~/core/backup/backup-api";
+import { hasApiErrorCode } from "~/core/api/api-client";
+import type { BackupMeta } from "~/core/backup/backup-api";
 import { CancelledError } from "~/core/utilities/async";
 import { showToast } from "~/primitives/toast";
 import { useServices } from "~/state/services";

@@ -69,8 +69,8 @@ interface FailureNoticeProps {
 
 export function FailureNotice({ error, onRetry, onClose }: FailureNoticeProps): ReactElement {
 	const { t } = useTranslation(["tags", "common"]);
-	const { platform, networkType } = useServices();
-	const failure = classifyFailure(error, networkType.get() !== "none");
+	const { platform } = useServices();
+	const failure = classifyFailure(error);
 	const isDenied = failure === "microphoneDenied";
 	return (
 		<SheetNotice
