@@ -8,6 +8,10 @@ export class PurchaseUnavailableError extends Error {
 	}
 }
 
+function parseTimestamp(text: string | null): number | null {
+	return text === null ? null : Date.parse(text);
+}
+
 /** Reads the entitlement that the server's operator granted. */
 export class ServerBilling implements Billing {
 	readonly canPurchase = false;
@@ -20,7 +24,8 @@ export class ServerBilling implements Billing {
 		});
 		return {
 			active: data.active,
-			expiresAt: data.expiresAt === null ? null : Date.parse(data.expiresAt),
+			expiresAt: parseTimestamp(data.expiresAt),
+			restoreExpiresAt: parseTimestamp(data.restoreExpiresAt),
 		};
 	}
 

@@ -7,10 +7,12 @@ import { createStoredValue } from "../utilities/stored-value";
 import type { AccountService } from "./account-service";
 
 const VERIFICATION_TIMEOUT_MS = 10_000;
-/** The server enforces this period; the app only displays its end. */
-const RESTORE_GRACE_PERIOD_MS = 30 * 24 * 60 * 60_000;
 
-const entitlementSchema = z.object({ active: z.boolean(), expiresAt: z.number().nullable() });
+const entitlementSchema = z.object({
+	active: z.boolean(),
+	expiresAt: z.number().nullable(),
+	restoreExpiresAt: z.number().nullish(),
+});
 
 interface SubscriptionDependencies {
 	platform: Pick<Platform, "createBilling" | "keyValueStore" | "clock">;
@@ -19,9 +21,7 @@ interface SubscriptionDependencies {
 
 /** Returns when restoring ends for an expired subscription, and null for any other. */
 export function getRestoreDeadline(entitlement: Entitlement | null): number | null {
-	return entitlement && !entitlement.active && entitlement.expiresAt !== null
-		? entitlement.expiresAt + RESTORE_GRACE_PERIOD_MS
-		: null;
+	return entitlement?.active === false ? (entitlement.restoreExpiresAt ?? null) : null;
 }
 
 export class SubscriptionService {

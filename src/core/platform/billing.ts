@@ -4,6 +4,8 @@ export interface Entitlement {
 	active: boolean;
 	/** Epoch milliseconds, or null for an account that never subscribed. */
 	expiresAt: number | null;
+	/** When the server stops serving the backup. Without it, the app displays no deadline. */
+	restoreExpiresAt?: number | null;
 }
 
 /** The Cloud Backup subscription of the signed-in account. */
