@@ -1,3 +1,4 @@
+import type { Route } from "@playwright/test";
 import { expect, test } from "../support/microphone-fixtures";
 import {
 	getField,
@@ -9,6 +10,9 @@ import {
 import { captureScreen } from "./capture-screen";
 
 const IDENTIFICATION_TIMEOUT_MS = 90_000;
+const LOOKUP_URL = /\/lookup\?/;
+const LONG_TITLE =
+	"Concerto for Two Violins and a Very Small Orchestra in D Minor (Live, 2019 Remaster)";
 const CORS_HEADERS = { "Access-Control-Allow-Origin": "*" };
 
 test.beforeEach(async ({ app }) => {
@@ -40,6 +44,59 @@ test("tag editor", async ({ app, page }) => {
 	await app.getButton("Save").click();
 	await expect(app.getButton("Write to file")).toBeVisible();
 	await captureScreen(page, "tags-write-file");
+});
+
+test("tag editor of a remote track with long tags", async ({ app, page }) => {
+	await app.addSource("navidrome");
+	await openTagEditor(app, "Brackish");
+	await getField(app, "Title").fill(LONG_TITLE);
+	await app.setNetwork("none");
+	await captureScreen(page, "tags-offline");
+
+	await page.getByText(/is never changed/).scrollIntoViewIfNeeded();
+	await captureScreen(page, "tags-remote");
+});
+
+test("look-up states", async ({ app, page }) => {
+	await openTagEditor(app, "Café del Mar");
+	await getField(app, "Title").fill(LONG_TITLE);
+	await app.getButton("Look up online").click();
+	await expect(page.getByText("No matches")).toBeVisible();
+	await captureScreen(page, "lookup-no-match");
+	await app.getButton("Cancel").click();
+	await expect(page.getByRole("dialog")).toBeHidden();
+
+	await page.route(LOOKUP_URL, (route) => route.abort());
+	await app.getButton("Look up online").click();
+	await expect(page.getByText("Can't reach the server")).toBeVisible();
+	await captureScreen(page, "lookup-unreachable");
+
+	await page.route(LOOKUP_URL, (route) => route.fulfill({ status: 500, headers: CORS_HEADERS }));
+	await app.getButton("Retry").click();
+	await expect(page.getByText("The server has a problem")).toBeVisible();
+	await captureScreen(page, "lookup-server-error");
+
+	await page.route(LOOKUP_URL, () => undefined);
+	await app.getButton("Retry").click();
+	await expect(page.getByText("Looking it up…")).toBeVisible();
+	await captureScreen(page, "lookup-loading");
+});
+
+test("identification upload", async ({ app, page }) => {
+	await openTagEditor(app, "Café del Mar");
+	const upload = new Promise<Route>((resolve) => page.route(/\/identify$/, resolve));
+	await app.getButton("Identify by listening").click();
+	const route = await upload;
+	await expect(page.getByText("Finding the song…")).toBeVisible();
+	await captureScreen(page, "identify-searching");
+
+	await route.fulfill({
+		status: 503,
+		json: { code: "IDENTIFICATION_UNAVAILABLE" },
+		headers: CORS_HEADERS,
+	});
+	await expect(page.getByText("Identification is unavailable")).toBeVisible();
+	await captureScreen(page, "identify-unavailable");
 });
 
 test("identification", async ({ app, page }) => {
@@ -112,6 +169,14 @@ test("batch enrichment", async ({ app, page }) => {
 	releaseLookup();
 	await expect(page.getByText("3/3")).toBeVisible();
 	await captureScreen(page, "enrich-finished");
+});
+
+test("overwrite confirmation", async ({ app, page }) => {
+	await openEnrichment(app, "Formes");
+	await page.getByRole("checkbox", { name: /Overwrite existing tags/ }).click();
+	await app.getButton("Start").click();
+	await expect(page.getByText("Overwrite the tags of 3 songs?")).toBeVisible();
+	await captureScreen(page, "enrich-overwrite");
 });
 
 test.describe("without a server", () => {

@@ -6,6 +6,7 @@ export type CatalogFailure =
 	| "unreachable"
 	| "rateLimited"
 	| "busy"
+	| "serverError"
 	| "identificationUnavailable"
 	| "undecodableAudio"
 	| "microphoneDenied"
@@ -43,5 +44,5 @@ export function classifyFailure(error: unknown): CatalogFailure {
 	}
 	return error.rejection.code === "IDENTIFICATION_UNAVAILABLE"
 		? "identificationUnavailable"
-		: (FAILURE_BY_STATUS[error.rejection.status] ?? "unknown");
+		: (FAILURE_BY_STATUS[error.rejection.status] ?? "serverError");
 }

@@ -7,11 +7,11 @@ import { parseLyrics } from "../lyrics/parse-lyrics";
 import type { Lyrics } from "../models/lyrics";
 import type { Track } from "../models/track";
 import { SourceError } from "../sources/source-error";
+import { TAG_NAMES, type TagName } from "../tags/tag-names";
 import { getBaseName } from "../utilities/paths";
 import type { CatalogFailure } from "./catalog-failure";
 import { type CatalogMatch, type LookupResult, storeMatchCover } from "./catalog-match";
 import { readSourceValues } from "./read-source-values";
-import { TAG_NAMES, type TagName } from "./tag-form";
 
 export type EnrichedField = TagName | "cover" | "lyrics";
 export type SkipReason = "complete" | "noMatch" | "ambiguous" | "nothingNew" | "removed";

@@ -4,7 +4,8 @@ import type { LibraryService } from "../library/library-service";
 import type { LyricsService } from "../lyrics/lyrics-service";
 import type { Track } from "../models/track";
 import type { TagFileWriter } from "../tags/tag-file-writer";
-import { getCustomCoverRef, TAG_NAMES, type TagEdit } from "./tag-form";
+import { TAG_NAMES } from "../tags/tag-names";
+import { getCustomCoverRef, type TagEdit } from "./tag-form";
 
 interface TagEditDependencies {
 	library: Pick<LibraryService, "saveTags" | "setCustomCover" | "listTrackIds">;

@@ -82,6 +82,7 @@ test("a cancel releases the microphone, deletes the recording and uploads nothin
 test.each([
 	[422, "UNDECODABLE_AUDIO", "undecodableAudio"],
 	[429, "TOO_MANY_REQUESTS", "rateLimited"],
+	[500, "INTERNAL_SERVER_ERROR", "serverError"],
 	[503, "IDENTIFICATION_BUSY", "busy"],
 	[503, "IDENTIFICATION_UNAVAILABLE", "identificationUnavailable"],
 ])("status %s with %s is %s, and the recording is deleted", async (status, code, failure) => {

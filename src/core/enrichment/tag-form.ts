@@ -1,10 +1,6 @@
 import { z } from "zod";
 import { editableTagsSchema } from "../library/editable-tags-schema";
-import type { EditableTags, Track } from "../models/track";
-
-export type TagName = keyof EditableTags;
-
-export const TAG_NAMES: readonly TagName[] = editableTagsSchema.keyof().options;
+import type { Track } from "../models/track";
 
 /** Number() alone would accept "1e3" and "0x10". */
 const integerTextSchema = z

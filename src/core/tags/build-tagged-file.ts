@@ -11,10 +11,11 @@ import { cleanText, interpretCover } from "./interpret-tags";
 import { createMemoryFile } from "./memory-file";
 import { BASE_PARSE_OPTIONS } from "./parse-audio-file";
 import { readTags } from "./read-tags";
+import { TAG_NAMES } from "./tag-names";
 import { TagWriteError } from "./tag-write-error";
 import { updateId3v1 } from "./update-id3v1";
 import { upgradeId3v2 } from "./upgrade-id3v2";
-import { TAG_NAMES, verifyTaggedFile } from "./verify-tagged-file";
+import { verifyTaggedFile } from "./verify-tagged-file";
 
 /** music-metadata cannot write AIFF. */
 export function isWritableFormat(format: AudioFormat): boolean {

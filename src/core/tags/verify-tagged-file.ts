@@ -2,9 +2,10 @@ import type { IAudioMetadata, ICommonTagsResult } from "music-metadata";
 import type { EditableTags } from "../models/track";
 import { areBytesEqual } from "./bytes";
 import { interpretCover, interpretEditableTags } from "./interpret-tags";
+import { TAG_NAMES, type TagName } from "./tag-names";
 
 /** The fields of music-metadata that may differ after each tag is changed. */
-const AFFECTED_FIELDS: Record<keyof EditableTags, (keyof ICommonTagsResult)[]> = {
+const AFFECTED_FIELDS: Record<TagName, (keyof ICommonTagsResult)[]> = {
 	title: ["title"],
 	artist: ["artist", "artists"],
 	album: ["album"],
@@ -20,8 +21,6 @@ const STREAM_FIELDS = [
 	"numberOfSamples",
 	"duration",
 ] as const;
-
-export const TAG_NAMES = Object.keys(AFFECTED_FIELDS) as (keyof EditableTags)[];
 
 /** Throws unless `updated` has `changes` and `cover`, and otherwise has all that `original` has. */
 export function verifyTaggedFile(

@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { StatePicture } from "~/components/states/state-picture";
 import type { IconComponent } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
-
-/** Below this height the picture would push the main action off the screen. */
-const MIN_WINDOW_HEIGHT_FOR_PICTURE = 700;
+import { useIsShortWindow } from "~/theme/use-is-short-window";
 
 interface PageIntroProps {
 	icon: IconComponent;
@@ -15,7 +13,8 @@ interface PageIntroProps {
 }
 
 export function PageIntro({ icon, title, message }: PageIntroProps): ReactElement {
-	const hasPicture = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PICTURE;
+	// In a short window the picture would push the main action off the screen.
+	const hasPicture = !useIsShortWindow();
 	return (
 		<View style={styles.intro(hasPicture)}>
 			{hasPicture && <StatePicture icon={icon} size={96} />}

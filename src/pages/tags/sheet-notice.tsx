@@ -45,7 +45,7 @@ export function SheetMessage({
 				<Text role="heading" variant="section" isCentered numberOfLines={3}>
 					{title}
 				</Text>
-				<Text variant="callout" color="secondaryText" isCentered numberOfLines={6}>
+				<Text variant="callout" color="secondaryText" isCentered>
 					{message}
 				</Text>
 			</View>

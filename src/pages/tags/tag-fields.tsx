@@ -3,12 +3,12 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { TAG_NAMES, type TagName } from "~/core/enrichment/tag-form";
 import {
 	MAX_TAG_LENGTH,
 	TRACK_NUMBER_RANGE,
 	YEAR_RANGE,
 } from "~/core/library/editable-tags-schema";
+import { TAG_NAMES, type TagName } from "~/core/tags/tag-names";
 import { i18n } from "~/i18n";
 import { FormTextField } from "~/primitives/text-field";
 import type { TagForm } from "./use-tag-editor";

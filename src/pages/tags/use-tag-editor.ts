@@ -8,12 +8,12 @@ import { type CatalogMatch, storeMatchCover } from "~/core/enrichment/catalog-ma
 import { saveTagEdit } from "~/core/enrichment/save-tag-edit";
 import {
 	createTagFormValues,
-	TAG_NAMES,
 	type TagEdit,
 	type TagFormValues,
 	tagFormSchema,
 } from "~/core/enrichment/tag-form";
 import type { Track } from "~/core/models/track";
+import { TAG_NAMES } from "~/core/tags/tag-names";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
 import { showIdentifySheet } from "./identify-sheet";
