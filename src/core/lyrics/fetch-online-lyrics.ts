@@ -1,4 +1,4 @@
-import { type ApiClient, ApiError, type ApiSchemas } from "../api/api-client";
+import { type ApiClient, type ApiSchemas, hasApiErrorCode } from "../api/api-client";
 import type { LyricsOrigin } from "../models/lyrics";
 import type { Track } from "../models/track";
 import type { LyricsService } from "./lyrics-service";
@@ -36,7 +36,7 @@ async function requestLyricsText(
 		});
 		return response.data.text;
 	} catch (error) {
-		if (error instanceof ApiError && error.rejection?.code === "LYRICS_NOT_FOUND") {
+		if (hasApiErrorCode(error, "LYRICS_NOT_FOUND")) {
 			return null;
 		}
 		throw error;

@@ -13,7 +13,7 @@ import { describeError } from "~/state/run-action";
 import { LyricsMessage } from "./lyrics-message";
 import { MissingLyrics } from "./missing-lyrics";
 import { SyncedLyrics } from "./synced-lyrics";
-import type { OnlineLyricsFetch } from "./use-lyrics";
+import type { OnlineLyricsFetch } from "./use-online-lyrics-fetch";
 
 const SKELETON_LINE_WIDTHS = ["82%", "64%", "90%", "48%", "74%"] as const;
 

@@ -77,12 +77,14 @@ it("shows progress while it fetches, then the lyrics and their origin", async ()
 });
 
 it.each([
-	{ expectedTitle: "No lyrics found", failureStatus: null, networkType: "wifi" },
-	{ expectedTitle: "Couldn't fetch lyrics", failureStatus: 500, networkType: "wifi" },
-	{ expectedTitle: "You're offline", failureStatus: null, networkType: "none" },
-] as const)("shows $expectedTitle with Retry", async (scenario) => {
-	lyricsApi.failureStatus = scenario.failureStatus;
-	getDevice().networkMonitor.networkType.set(scenario.networkType);
+	{ expectedTitle: "No lyrics found" },
+	{ expectedTitle: "Couldn't fetch lyrics", failureStatus: 500 },
+	{ expectedTitle: "Can't reach the server", isUnreachable: true },
+	{ expectedTitle: "You're offline", isOffline: true },
+])("shows $expectedTitle with Retry", async (scenario) => {
+	lyricsApi.failureStatus = scenario.failureStatus ?? null;
+	getDevice().server.faults.isUnreachable = scenario.isUnreachable ?? false;
+	getDevice().networkMonitor.networkType.set(scenario.isOffline ? "none" : "wifi");
 	await renderLyrics();
 
 	await pressControl("Fetch online");
@@ -101,13 +103,20 @@ it("says that the user's lyrics have priority over fetched ones", async () => {
 	expect(screen.queryByText("Online words")).toBeNull();
 });
 
-it("refuses empty text, and saves timed lines as synced lyrics", async () => {
+it("refuses empty text", async () => {
 	await renderLyrics();
 	await pressControl("Add your own");
-	await pressControl("Save");
-	await screen.findByText("Type or paste the lyrics first.");
 
-	fireEvent.changeText(screen.getByLabelText("Lyrics"), SYNCED_TEXT);
+	await pressControl("Save");
+
+	expect(await screen.findByText("Type or paste the lyrics first.")).toBeOnTheScreen();
+});
+
+it("saves timed lines as synced lyrics", async () => {
+	await renderLyrics();
+	await pressControl("Add your own");
+
+	fireEvent.changeText(await screen.findByLabelText("Lyrics"), SYNCED_TEXT);
 	await pressControl("Save");
 
 	expect(await screen.findByRole("button", { name: "Second line" })).toBeOnTheScreen();

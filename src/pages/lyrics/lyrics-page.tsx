@@ -21,7 +21,8 @@ import { useServices } from "~/state/services";
 import { TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { LyricsBody } from "./lyrics-body";
 import { showLyricsMenu } from "./lyrics-menu";
-import { useLyrics, useOnlineLyricsFetch } from "./use-lyrics";
+import { useLyrics } from "./use-lyrics";
+import { useOnlineLyricsFetch } from "./use-online-lyrics-fetch";
 
 export function LyricsPage(): ReactElement {
 	const { t } = useTranslation("lyrics");

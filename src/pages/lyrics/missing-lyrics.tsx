@@ -12,11 +12,12 @@ import type { Track } from "~/core/models/track";
 import { Button } from "~/primitives/button";
 import { openLyricsEditor } from "./lyrics-menu";
 import { LyricsMessage } from "./lyrics-message";
-import type { OnlineLyricsFetch } from "./use-lyrics";
+import type { OnlineLyricsFetch } from "./use-online-lyrics-fetch";
 
 const ICON_BY_PROBLEM = {
 	notFound: MessageSearch,
 	offline: CloudCross,
+	unreachable: CloudCross,
 	failed: Warning2,
 	notConfigured: CloudCross,
 };

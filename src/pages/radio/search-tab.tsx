@@ -61,7 +61,8 @@ function StationResults({ query }: { query: string }): ReactElement {
 		queryFn: ({ signal }) => radio.search(query, signal),
 		staleTime: RESULT_STALE_TIME_MS,
 	});
-	if (error instanceof ApiError && error.reason === "notConfigured") {
+	const failureReason = error instanceof ApiError ? error.reason : null;
+	if (failureReason === "notConfigured") {
 		return (
 			<EmptyState
 				icon={Global}
@@ -71,8 +72,11 @@ function StationResults({ query }: { query: string }): ReactElement {
 		);
 	}
 	if (data === undefined) {
-		return isFetching ? (
-			<ListSkeleton />
+		if (isFetching) {
+			return <ListSkeleton />;
+		}
+		return failureReason === "unreachable" ? (
+			<OfflineState message={t("search.unreachable")} onRetry={refetch} />
 		) : (
 			<ErrorState
 				title={t("search.error.title")}
