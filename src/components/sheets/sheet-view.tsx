@@ -2,9 +2,9 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet as NativeStyleSheet, Pressable, View } from "react-native";
-import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import { useKeyboardState, useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { FADE_DURATION_MS, SNAP_SPRING } from "~/theme/motion";
 import { closeSheet, dismissSheet, removeSheet, type Sheet } from "./sheet-stack";
@@ -30,6 +30,14 @@ export function SheetView({ sheet, isTopSheet }: SheetViewProps): ReactElement {
 	const keyboardStyle = useAnimatedStyle(() => ({
 		transform: [{ translateY: Math.min(0, keyboard.height.value + insets.bottom) }],
 	}));
+	const topInset = insets.top + TOP_CLEARANCE;
+	const frameHeight = useSafeAreaFrame().height;
+	const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+	// A sheet that the keyboard lifts must scroll instead of passing the top of the screen.
+	const maximumHeight =
+		keyboardHeight > insets.bottom
+			? frameHeight - topInset - (keyboardHeight - insets.bottom)
+			: undefined;
 	const close = (): void => closeSheet(id);
 
 	useEffect(() => {
@@ -83,7 +91,8 @@ export function SheetView({ sheet, isTopSheet }: SheetViewProps): ReactElement {
 					accessibilityLabel={null}
 					animatedIndex={animatedIndex}
 					animationConfigs={SNAP_SPRING}
-					topInset={insets.top + TOP_CLEARANCE}
+					topInset={topInset}
+					maxDynamicContentSize={maximumHeight}
 					enablePanDownToClose={!isPersistent}
 					backgroundComponent={SheetBackground}
 					handleComponent={SheetHandle}
