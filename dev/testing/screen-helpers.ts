@@ -1,8 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { TAB_ROLE } from "~/primitives/tab-roles";
 
 /** Waits for the control, then presses it. */
 export async function pressControl(name: string | RegExp, role = "button"): Promise<void> {
 	fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressTab(name: string): Promise<void> {
+	return pressControl(name, TAB_ROLE);
 }
 
 /** Opens the menu of the row or page called `name`, and presses `action`. */

@@ -1,17 +1,18 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import type { ReactElement } from "react";
+import { ScrollView, View, type ViewProps } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { type ColorName, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { Icon, type IconComponent } from "./icon";
 import { Pressable } from "./pressable";
+import { TAB_LIST_PROPS, TAB_ROLE } from "./tab-roles";
 import { Text } from "./text";
 
 interface ChipProps {
 	label: string;
 	onPress: () => void;
 	/** "tab" switches a view, "filter" is an outlined toggle, and "menu" opens a sheet. */
-	variant?: "tab" | "filter" | "menu";
+	variant: "tab" | "filter" | "menu";
 	isSelected?: boolean;
 	icon?: IconComponent;
 }
@@ -19,7 +20,7 @@ interface ChipProps {
 export function Chip({
 	label,
 	onPress,
-	variant = "tab",
+	variant,
 	isSelected = false,
 	icon,
 }: ChipProps): ReactElement {
@@ -28,7 +29,7 @@ export function Chip({
 	const selectedColor: ColorName = isTab ? "onFilled" : "accent";
 	const color = isSelected ? selectedColor : "text";
 	const accessibilityProps = {
-		tab: { role: "tab", "aria-selected": isSelected },
+		tab: { role: TAB_ROLE, "aria-selected": isSelected },
 		filter: { role: "checkbox", "aria-checked": isSelected },
 		menu: { role: "button" },
 	} as const;
@@ -49,14 +50,8 @@ export function Chip({
 	);
 }
 
-interface ChipRowProps {
-	children: ReactNode;
-	/** "tablist" for chips of the "tab" variant. */
-	role?: "tablist";
-}
-
 /** A full-width row that scrolls sideways when its chips overflow. */
-export function ChipRow({ children, role }: ChipRowProps): ReactElement {
+export function ChipRow(props: Omit<ViewProps, "style">): ReactElement {
 	const isNarrow = useIsNarrowScreen();
 	return (
 		<View>
@@ -65,11 +60,37 @@ export function ChipRow({ children, role }: ChipRowProps): ReactElement {
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
 			>
-				<View role={role} style={styles.row(isNarrow)}>
-					{children}
-				</View>
+				<View {...props} collapsable={false} style={styles.row(isNarrow)} />
 			</ScrollView>
 		</View>
+	);
+}
+
+interface TabChipsProps<Tab extends string> {
+	tabs: readonly Tab[];
+	selectedTab: Tab;
+	getLabel: (tab: Tab) => string;
+	onSelect: (tab: Tab) => void;
+}
+
+export function TabChips<Tab extends string>({
+	tabs,
+	selectedTab,
+	getLabel,
+	onSelect,
+}: TabChipsProps<Tab>): ReactElement {
+	return (
+		<ChipRow {...TAB_LIST_PROPS}>
+			{tabs.map((tab) => (
+				<Chip
+					key={tab}
+					variant="tab"
+					label={getLabel(tab)}
+					isSelected={tab === selectedTab}
+					onPress={() => onSelect(tab)}
+				/>
+			))}
+		</ChipRow>
 	);
 }
 

@@ -68,8 +68,6 @@ const darkColors: typeof lightColors = {
 };
 
 export const SCREEN_MARGIN = 16;
-/** Below this width, rows of controls use less padding. */
-export const NARROW_SCREEN_WIDTH = 360;
 export const TOUCH_TARGET_SIZE = 44;
 
 const sharedTokens = {

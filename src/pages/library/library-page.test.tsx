@@ -1,7 +1,12 @@
 import { createFakeFile } from "@dev/testing/audio-fixtures";
 import { connectFakeSource, findSong, scanPhoneFiles } from "@dev/testing/connect-fake-source";
 import { renderApp } from "@dev/testing/render-app";
-import { chooseMenuAction, listRowNames, pressControl } from "@dev/testing/screen-helpers";
+import {
+	chooseMenuAction,
+	listRowNames,
+	pressControl,
+	pressTab,
+} from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { beforeEach, describe, expect, it, jest } from "@jest/globals";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -91,7 +96,7 @@ describe("with a phone song and a server song", () => {
 
 	it("applies the Downloaded filter to Search", async () => {
 		await pressControl("Downloaded", "checkbox");
-		await pressControl("Search", "tab");
+		await pressTab("Search");
 
 		fireEvent.changeText(await screen.findByLabelText("Songs, albums and artists"), "brack");
 
@@ -163,7 +168,7 @@ describe("with a phone song and a server song", () => {
 			await services.history.recordPlay(track.id, 3000);
 		}
 
-		await pressControl("Playlists", "tab");
+		await pressTab("Playlists");
 		fireEvent.press(await screen.findByText("Most played"));
 
 		await screen.findByText("Abe • 2 plays");

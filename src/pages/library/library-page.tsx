@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import { LIBRARY_TABS } from "~/core/settings/settings";
-import { Chip, ChipRow } from "~/primitives/chip";
+import { TabChips } from "~/primitives/chip";
 import { IconButton } from "~/primitives/icon-button";
 import { AlbumsTab } from "./albums-tab";
 import { PlaylistsTab } from "./playlists-tab";
@@ -33,16 +33,12 @@ export function LibraryPage(): ReactElement {
 				</>
 			}
 		>
-			<ChipRow role="tablist">
-				{LIBRARY_TABS.map((tab) => (
-					<Chip
-						key={tab}
-						label={t(`tabs.${tab}`)}
-						isSelected={tab === selectedTab}
-						onPress={() => router.setParams({ tab })}
-					/>
-				))}
-			</ChipRow>
+			<TabChips
+				tabs={LIBRARY_TABS}
+				selectedTab={selectedTab}
+				getLabel={(tab) => t(`tabs.${tab}`)}
+				onSelect={(tab) => router.setParams({ tab })}
+			/>
 			{(selectedTab === "songs" || selectedTab === "favorites") && (
 				<TracksTab key={selectedTab} tab={selectedTab} />
 			)}

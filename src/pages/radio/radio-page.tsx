@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Screen } from "~/components/screen/screen";
 import type { StationFilter } from "~/core/radio/curated-stations";
-import { Chip, ChipRow } from "~/primitives/chip";
+import { TabChips } from "~/primitives/chip";
 import { CuratedTab } from "./curated-tab";
 import { FavoritesTab } from "./favorites-tab";
 import { SearchTab } from "./search-tab";
@@ -18,16 +18,12 @@ export function RadioPage(): ReactElement {
 	const [searchText, setSearchText] = useState("");
 	return (
 		<Screen header="large" title={t("title")}>
-			<ChipRow role="tablist">
-				{RADIO_TABS.map((tab) => (
-					<Chip
-						key={tab}
-						label={t(`tabs.${tab}`)}
-						isSelected={tab === selectedTab}
-						onPress={() => router.setParams({ tab })}
-					/>
-				))}
-			</ChipRow>
+			<TabChips
+				tabs={RADIO_TABS}
+				selectedTab={selectedTab}
+				getLabel={(tab) => t(`tabs.${tab}`)}
+				onSelect={(tab) => router.setParams({ tab })}
+			/>
 			{selectedTab === "curated" && <CuratedTab filter={filter} onChange={setFilter} />}
 			{selectedTab === "favorites" && <FavoritesTab />}
 			{selectedTab === "search" && <SearchTab text={searchText} onChangeText={setSearchText} />}

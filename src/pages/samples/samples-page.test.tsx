@@ -1,6 +1,6 @@
 import { addTracks } from "@dev/testing/playback-helpers";
 import { renderApp } from "@dev/testing/render-app";
-import { pressControl } from "@dev/testing/screen-helpers";
+import { pressControl, pressTab } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { beforeEach, expect, it } from "@jest/globals";
 import { screen } from "@testing-library/react-native";
@@ -64,7 +64,7 @@ it("keeps the full track playing after a visit to the Player", async () => {
 it("closes the feed when another tab opens", async () => {
 	await renderFeed();
 
-	await pressControl("Library", "tab");
+	await pressTab("Library");
 
 	expect(getDevice().services.samples.state.get().status).toBe("closed");
 });

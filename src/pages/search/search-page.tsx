@@ -11,7 +11,7 @@ import { Banner } from "~/components/banner";
 import { Screen } from "~/components/screen/screen";
 import { EmptyState } from "~/components/states/empty-state";
 import { QueryView } from "~/components/states/query-view";
-import { Chip, ChipRow } from "~/primitives/chip";
+import { TabChips } from "~/primitives/chip";
 import { SearchField } from "~/primitives/search-field";
 import { Text } from "~/primitives/text";
 import { useListPadding } from "~/state/layout";
@@ -70,16 +70,12 @@ function SearchResultList({ query }: { query: string }): ReactElement {
 	return (
 		<>
 			<View style={styles.groups}>
-				<ChipRow role="tablist">
-					{(["all", ...SEARCH_GROUPS] as const).map((group) => (
-						<Chip
-							key={group}
-							label={t(`groups.${group}`)}
-							isSelected={group === selectedGroup}
-							onPress={() => setSelectedGroup(group)}
-						/>
-					))}
-				</ChipRow>
+				<TabChips
+					tabs={["all", ...SEARCH_GROUPS]}
+					selectedTab={selectedGroup}
+					getLabel={(group) => t(`groups.${group}`)}
+					onSelect={setSelectedGroup}
+				/>
 			</View>
 			<QueryView query={resultsQuery}>
 				{({ query: answeredQuery, results }) => {

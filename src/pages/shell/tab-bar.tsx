@@ -15,6 +15,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { BoldSearchGlyph } from "~/primitives/glyphs";
 import { Icon, type IconComponent } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
+import { TAB_LIST_PROPS, TAB_ROLE } from "~/primitives/tab-roles";
 import { Text } from "~/primitives/text";
 import { TAB_BAR_HEIGHT } from "~/state/layout";
 
@@ -49,7 +50,11 @@ export function TabBar({ state, navigation, blurTarget }: TabBarProps): ReactEle
 				tint={theme.isDark ? "dark" : "light"}
 				intensity={70}
 			>
-				<View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+				<View
+					{...TAB_LIST_PROPS}
+					collapsable={false}
+					style={[styles.bar, { paddingBottom: insets.bottom }]}
+				>
 					{TABS.map(({ name, icon, selectedIcon = icon }) => {
 						const route = state.routes.find((candidate) => candidate.name === `(${name})`);
 						if (!route) {
@@ -67,7 +72,10 @@ export function TabBar({ state, navigation, blurTarget }: TabBarProps): ReactEle
 						return (
 							<Pressable
 								key={name}
-								role="tab"
+								role={TAB_ROLE}
+								// The label stops growing, so iOS shows it enlarged on a long press.
+								accessibilityShowsLargeContentViewer
+								accessibilityLargeContentTitle={t(`tabs.${name}`)}
 								aria-selected={isSelected}
 								onPress={handlePress}
 								style={styles.tab}

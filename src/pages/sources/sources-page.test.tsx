@@ -3,7 +3,7 @@ import { createFakeFile } from "@dev/testing/audio-fixtures";
 import { connectFakeSource, listSongs, scanPhoneFiles } from "@dev/testing/connect-fake-source";
 import { downloadTracks } from "@dev/testing/download-helpers";
 import { renderApp } from "@dev/testing/render-app";
-import { pressControl } from "@dev/testing/screen-helpers";
+import { pressControl, pressTab } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -13,7 +13,7 @@ beforeEach(() => getDevice().launch());
 
 async function submitServerForm(providerName, serverPath, password = TEST_LOGIN.password) {
 	renderApp(getDevice().services, "/sources/add-server");
-	await pressControl(providerName, "tab");
+	await pressTab(providerName);
 	const address = `${getDevice().server.url}/${serverPath}`;
 	fireEvent.changeText(screen.getByLabelText("Server address"), address);
 	fireEvent.changeText(screen.getByLabelText(/username/i), TEST_LOGIN.username);

@@ -7,7 +7,7 @@ import { Banner, OfflineBanner } from "~/components/banner";
 import { FormScreen } from "~/components/screen/screen";
 import { SERVER_PROVIDERS, type ServerProvider } from "~/core/models/source";
 import { Button } from "~/primitives/button";
-import { Chip, ChipRow } from "~/primitives/chip";
+import { TabChips } from "~/primitives/chip";
 import { FormTextField } from "~/primitives/text-field";
 import { useIsOnline } from "~/state/device";
 import { SCREEN_MARGIN } from "~/theme/themes";
@@ -42,19 +42,15 @@ export function AddServerPage(): ReactElement {
 			<OfflineBanner />
 			{!source && (
 				<View style={styles.providers}>
-					<ChipRow role="tablist">
-						{SERVER_PROVIDERS.map((candidate) => (
-							<Chip
-								key={candidate}
-								label={t(`providers.${candidate}`)}
-								isSelected={candidate === provider}
-								onPress={() => {
-									setProvider(candidate);
-									clearErrors();
-								}}
-							/>
-						))}
-					</ChipRow>
+					<TabChips
+						tabs={SERVER_PROVIDERS}
+						selectedTab={provider}
+						getLabel={(candidate) => t(`providers.${candidate}`)}
+						onSelect={(candidate) => {
+							setProvider(candidate);
+							clearErrors();
+						}}
+					/>
 				</View>
 			)}
 			<FormTextField
