@@ -1,11 +1,12 @@
-import { ArrowCircleDown, Cloud, Driver, Mobile, Warning2 } from "iconsax-react-nativejs";
+import { ArrowCircleDown, Warning2 } from "iconsax-react-nativejs";
+import { SOURCE_ICONS } from "~/components/sources/source-icons";
 import type { Track } from "~/core/models/track";
 import type { IconProps } from "~/primitives/icon";
 
 export const TRACK_STATE_ICONS = {
-	local: { icon: Mobile, color: "secondaryText" },
-	cloud: { icon: Cloud, color: "secondaryText" },
-	server: { icon: Driver, color: "secondaryText" },
+	local: { icon: SOURCE_ICONS.local, color: "secondaryText" },
+	cloud: { icon: SOURCE_ICONS.cloud, color: "secondaryText" },
+	server: { icon: SOURCE_ICONS.server, color: "secondaryText" },
 	downloaded: { icon: ArrowCircleDown, color: "accent", isFilled: true },
 	failed: { icon: Warning2, color: "error" },
 } satisfies Record<string, IconProps>;

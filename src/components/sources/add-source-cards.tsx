@@ -1,5 +1,4 @@
 import type { Href } from "expo-router";
-import { Cloud, Driver } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,20 +6,21 @@ import { StyleSheet } from "react-native-unistyles";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { Card, IconTile } from "../card";
+import { SOURCE_ICONS } from "./source-icons";
 
 const CHOICES = [
-	{ kind: "cloud", icon: Cloud, href: "/sources/add-cloud" },
-	{ kind: "server", icon: Driver, href: "/sources/add-server" },
+	{ kind: "cloud", href: "/sources/add-cloud" },
+	{ kind: "server", href: "/sources/add-server" },
 ] as const;
 
 export function AddSourceCards({ onOpen }: { onOpen: (href: Href) => void }): ReactElement {
 	const { t } = useTranslation("sources");
 	return (
 		<View style={styles.row}>
-			{CHOICES.map(({ kind, icon, href }) => (
+			{CHOICES.map(({ kind, href }) => (
 				<Pressable key={kind} onPress={() => onOpen(href)} style={styles.choice}>
 					<Card isPadded style={styles.card}>
-						<IconTile icon={icon} />
+						<IconTile icon={SOURCE_ICONS[kind]} />
 						<View style={styles.texts}>
 							<Text variant="rowTitle">{t(`add.${kind}`)}</Text>
 							<Text variant="secondary">{t(`add.${kind}Providers`)}</Text>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { CloudConnection, Driver2, Folder2, InfoCircle, Moon } from "iconsax-react-nativejs";
+import { CloudConnection, Driver, Folder2, InfoCircle, Moon } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "~/components/card";
@@ -38,7 +38,7 @@ function MusicSettings(): ReactElement {
 	return (
 		<Card>
 			<SettingRow
-				icon={Driver2}
+				icon={Driver}
 				title={t("sources.title")}
 				subtitle={
 					remoteSourceCount > 0

@@ -8,11 +8,11 @@ import { SectionHeader } from "~/components/section-header";
 import { SettingRow } from "~/components/setting-row";
 import { AddSourceCards } from "~/components/sources/add-source-cards";
 import { GrantAccessBanner, ReconnectBanner } from "~/components/sources/source-banners";
+import { SOURCE_ICONS } from "~/components/sources/source-icons";
 import { Spinner } from "~/primitives/spinner";
 import { formatSourceName } from "~/state/format";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
-import { SOURCE_ICONS } from "./source-icons";
 import { SourceStatus } from "./source-status";
 
 export function SourcesPage(): ReactElement {

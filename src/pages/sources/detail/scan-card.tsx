@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Card, IconTile } from "~/components/card";
+import { SOURCE_ICONS } from "~/components/sources/source-icons";
 import type { Source } from "~/core/models/source";
 import { Button } from "~/primitives/button";
 import { Spinner } from "~/primitives/spinner";
@@ -11,7 +12,6 @@ import { Text } from "~/primitives/text";
 import { useIsOnline } from "~/state/device";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
-import { SOURCE_ICONS } from "../source-icons";
 import { SourceStatus } from "../source-status";
 
 /** The source's status, the summary of its scan, and Rescan. */
