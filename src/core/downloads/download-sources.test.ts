@@ -2,6 +2,7 @@ import { createCoverImage, createFakeFile } from "@dev/testing/audio-fixtures";
 import { connectFakeSource, findSong, listSongs } from "@dev/testing/connect-fake-source";
 import {
 	downloadTracks,
+	getDownloadStates,
 	holdTransfers,
 	launchWithRemoteSongs,
 	listAudioPaths,
@@ -34,6 +35,40 @@ test("a downloaded favorite in a playlist that returns with a new id keeps all t
 	expect(await readDownload(device, b.id)).toEqual(b.file.bytes);
 	expect(await services.playlists.listTrackIds(playlistId)).toEqual([c.id, b.id, a.id]);
 });
+
+test.each(["queued", "downloading"] as const)(
+	"a %s download of a duplicate continues for the track that the rescan merges it into",
+	async (state) => {
+		const device = getDevice();
+		const [song] = await launchWithRemoteSongs(device, ["A"]);
+		const { scanner, downloads, sources } = device.services;
+		const { sourceId } = song.track;
+		const newFile = await createFakeFile(song.file.path);
+		device.server.getLibrary("navidrome").files = [newFile];
+		// A scan that fails after its first page leaves both rows in the library.
+		device.server.interceptor = (request, response, next) =>
+			Number(request.query.songOffset) > 0 ? response.sendStatus(400) : next();
+		await scanner.scan(sourceId);
+		expect(sources.getSource(sourceId)?.hasScanError).toBe(true);
+		const duplicateIds = (await listSongs(device.services))
+			.map(({ id }) => id)
+			.filter((id) => id !== song.id);
+		const transfers = holdTransfers(device);
+		device.networkMonitor.networkType.set(state === "queued" ? "cellular" : "wifi");
+		await downloads.enqueue(duplicateIds);
+		expect(await getDownloadStates(device.services, duplicateIds)).toEqual([state]);
+
+		await scanner.scan(sourceId);
+		transfers.release();
+		device.networkMonitor.networkType.set("wifi");
+		await waitUntilDownloadsEnd(device.services);
+
+		expect(await listSongs(device.services)).toMatchObject([
+			{ id: song.id, downloadState: "done" },
+		]);
+		expect(await readDownload(device, song.id)).toEqual(newFile.bytes);
+	},
+);
 
 test("a download stays listed when its file leaves the source, until it is deleted", async () => {
 	const device = getDevice();

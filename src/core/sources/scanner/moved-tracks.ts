@@ -49,9 +49,13 @@ UPDATE tracks SET ${formatFileAssignments("moved")},
 	last_played_at = coalesce(moved.last_played_at, tracks.last_played_at),
 	custom_cover_ref = coalesce(moved.custom_cover_ref, tracks.custom_cover_ref)
 FROM temp.moved_tracks AS moved WHERE tracks.id = moved.old_id;
-UPDATE tracks SET download_state = 'done', local_path = moved.local_path,
-	download_position = moved.download_position, download_size_bytes = moved.download_size_bytes
-FROM temp.moved_tracks AS moved WHERE tracks.id = moved.old_id AND moved.download_state = 'done'
+-- A running transfer ends with its row, so the old row is queued at the same position.
+UPDATE tracks SET
+	download_state = iif(moved.download_state = 'downloading', 'queued', moved.download_state),
+	local_path = moved.local_path, download_position = moved.download_position,
+	download_size_bytes = moved.download_size_bytes,
+	download_failure_cause = moved.download_failure_cause
+FROM temp.moved_tracks AS moved WHERE tracks.id = moved.old_id AND moved.download_state != 'none'
 	AND tracks.download_state IN ('none', 'failed');
 DELETE FROM temp.moved_tracks`;
 
