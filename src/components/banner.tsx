@@ -30,16 +30,18 @@ export function Banner({ message, icon, tone = "neutral", action }: BannerProps)
 	return (
 		<View role={tone === "error" ? "alert" : undefined} style={styles.banner(TONES[tone].fill)}>
 			{icon ? <Icon icon={icon} size={20} /> : <Spinner />}
-			<Text variant="callout" style={styles.message}>
-				{message}
-			</Text>
-			{action && (
-				<Pressable onPress={action.onPress} style={styles.action}>
-					<Text variant="label" color={TONES[tone].action}>
-						{action.label}
-					</Text>
-				</Pressable>
-			)}
+			<View style={styles.content}>
+				<Text variant="callout" style={styles.message}>
+					{message}
+				</Text>
+				{action && (
+					<Pressable onPress={action.onPress} style={styles.action}>
+						<Text variant="label" color={TONES[tone].action}>
+							{action.label}
+						</Text>
+					</Pressable>
+				)}
+			</View>
 		</View>
 	);
 }
@@ -61,10 +63,18 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.tile,
 		backgroundColor: theme.colors[fill],
 	}),
-	message: { flex: 1, marginVertical: theme.space(1.5) },
+	// An action that would leave the message less than its basis wraps under it.
+	content: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: theme.space(1.25),
+	},
+	message: { flexGrow: 1, flexBasis: "55%", marginVertical: theme.space(1.5) },
 	action: {
 		minWidth: TOUCH_TARGET_SIZE,
-		maxWidth: "40%",
 		minHeight: TOUCH_TARGET_SIZE,
 		alignItems: "flex-end",
 		justifyContent: "center",

@@ -8,6 +8,7 @@ import { Pressable, type PressableProps } from "~/primitives/pressable";
 import { Skeleton } from "~/primitives/skeleton";
 import { Text } from "~/primitives/text";
 import { type ColorName, SCREEN_MARGIN } from "~/theme/themes";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { ROW_COVER_SIZE } from "./cover/cover";
 
 export interface ListRowProps extends Omit<PressableProps, "style" | "children"> {
@@ -28,6 +29,8 @@ export interface ListRowProps extends Omit<PressableProps, "style" | "children">
 	isActive?: boolean;
 	/** Fades the cover and greys the title. The text stays legible. */
 	isDimmed?: boolean;
+	/** Keeps each text on one line with large text too, for a list whose rows have a fixed height. */
+	isSingleLine?: boolean;
 }
 
 /** A full-width row with the screen margin. */
@@ -42,8 +45,10 @@ export function ListRow({
 	trailing,
 	isActive = false,
 	isDimmed = false,
+	isSingleLine = false,
 	...pressableProps
 }: ListRowProps): ReactElement {
+	const lineCount = useIsLargeText() && !isSingleLine ? 2 : 1;
 	const inactiveColor = isDimmed ? "secondaryText" : "text";
 	return (
 		<View style={styles.row(Boolean(trailing))}>
@@ -54,7 +59,7 @@ export function ListRow({
 					<Text
 						variant={isDimmed ? "body" : "rowTitle"}
 						color={isActive ? "accent" : inactiveColor}
-						numberOfLines={1}
+						numberOfLines={lineCount}
 					>
 						{title}
 					</Text>
@@ -64,7 +69,7 @@ export function ListRow({
 							<Text
 								variant="secondary"
 								color={subtitleColor}
-								numberOfLines={subtitleColor === "error" ? 2 : 1}
+								numberOfLines={subtitleColor === "error" ? undefined : lineCount}
 								style={styles.subtitle}
 							>
 								{subtitle}

@@ -27,12 +27,12 @@ export function SectionHeader({
 }
 
 const styles = StyleSheet.create((theme) => ({
-	header: { flexDirection: "row", alignItems: "center", gap: theme.space(1) },
+	header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.space(1) },
 	inStack: { marginTop: theme.space(1), marginBottom: -theme.space(0.5) },
 	inList: {
 		paddingHorizontal: SCREEN_MARGIN,
 		paddingTop: theme.space(2),
 		paddingBottom: theme.space(1),
 	},
-	title: { flex: 1 },
+	title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { Card, IconTile } from "../card";
 import { SOURCE_ICONS } from "./source-icons";
 
@@ -15,10 +16,11 @@ const CHOICES = [
 
 export function AddSourceCards({ onOpen }: { onOpen: (href: Href) => void }): ReactElement {
 	const { t } = useTranslation("sources");
+	const isStacked = useIsLargeText();
 	return (
-		<View style={styles.row}>
+		<View style={styles.choices(isStacked)}>
 			{CHOICES.map(({ kind, href }) => (
-				<Pressable key={kind} onPress={() => onOpen(href)} style={styles.choice}>
+				<Pressable key={kind} onPress={() => onOpen(href)} style={!isStacked && styles.choice}>
 					<Card isPadded style={styles.card}>
 						<IconTile icon={SOURCE_ICONS[kind]} />
 						<View style={styles.texts}>
@@ -33,7 +35,10 @@ export function AddSourceCards({ onOpen }: { onOpen: (href: Href) => void }): Re
 }
 
 const styles = StyleSheet.create((theme) => ({
-	row: { flexDirection: "row", gap: theme.space(1.5) },
+	choices: (isStacked: boolean) => ({
+		flexDirection: isStacked ? "column" : "row",
+		gap: theme.space(1.5),
+	}),
 	choice: { flex: 1 },
 	card: { flexGrow: 1 },
 	texts: { gap: theme.space(0.5) },

@@ -68,6 +68,7 @@ export function QueueRow({
 		<SwipeToRemove offsetX={swipeOffset} onRemove={remove}>
 			<View style={rowStyle}>
 				<ListRow
+					isSingleLine
 					title={title}
 					subtitle={joinDetails(artist, track?.durationMs && formatDuration(track.durationMs))}
 					subtitleIcon={

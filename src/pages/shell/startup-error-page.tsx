@@ -1,7 +1,7 @@
 import { reloadAppAsync } from "expo";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { SafeAreaProvider, SafeAreaView } from "react-native-safe-area-context";
 import { useUnistyles } from "react-native-unistyles";
 import { ErrorState } from "~/components/states/empty-state";
 
@@ -11,11 +11,13 @@ export function StartupErrorPage(): ReactElement {
 	const { theme } = useUnistyles();
 	return (
 		<SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
-			<ErrorState
-				title={t("startup.title")}
-				message={t("startup.message")}
-				onRetry={reloadAppAsync}
-			/>
+			<SafeAreaView edges={["top"]} style={{ flex: 1 }}>
+				<ErrorState
+					title={t("startup.title")}
+					message={t("startup.message")}
+					onRetry={reloadAppAsync}
+				/>
+			</SafeAreaView>
 		</SafeAreaProvider>
 	);
 }
