@@ -1,7 +1,7 @@
 import { Shuffle } from "iconsax-react-nativejs";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "~/primitives/button";
 import { PlayGlyph } from "~/primitives/glyphs";
@@ -12,10 +12,7 @@ import { playCollection, type TrackCollection } from "~/state/track-collection";
 import { SCREEN_MARGIN } from "~/theme/themes";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { ListSkeleton } from "../list-row";
-
-function useHeaderCoverSize(): number {
-	return Math.min(Math.round(useWindowDimensions().height / 8) * 2, 240);
-}
+import { useHeaderCoverSize } from "./use-collection-scroll";
 
 interface CollectionHeaderProps {
 	renderCover: (size: number) => ReactNode;

@@ -11,10 +11,11 @@ import { createSharedActions } from "./shared-actions";
 
 const t = i18n.getFixedT(null, "playlists");
 
+/** `onDelete` runs before the deletion, so that a page can close while its playlist still exists. */
 export function showPlaylistMenu(
 	services: Services,
 	playlist: Playlist,
-	onDeleted?: () => void,
+	onDelete?: () => void,
 ): void {
 	const { playlists } = services;
 	const { id, name } = playlist;
@@ -28,8 +29,8 @@ export function showPlaylistMenu(
 			isDestructive: true,
 		});
 		if (isConfirmed) {
+			onDelete?.();
 			await playlists.deletePlaylist(id);
-			onDeleted?.();
 		}
 	};
 	showActionSheet({

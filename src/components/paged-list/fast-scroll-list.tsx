@@ -6,7 +6,7 @@ import { useListPadding } from "~/state/layout";
 import { FastScroller } from "./fast-scroller";
 import { useFastScroller } from "./use-fast-scroller";
 
-interface FastScrollListProps<Item> extends Omit<FlashListProps<Item>, "data" | "onScroll"> {
+interface FastScrollListProps<Item> extends Omit<FlashListProps<Item>, "data"> {
 	data: readonly Item[];
 	renderScrollLabel: (index: number) => ReactNode;
 }
@@ -14,6 +14,7 @@ interface FastScrollListProps<Item> extends Omit<FlashListProps<Item>, "data" | 
 /** A FlashList that has a fast scroller when it is long. */
 export function FastScrollList<Item>({
 	renderScrollLabel,
+	onScroll,
 	...props
 }: FastScrollListProps<Item>): ReactElement {
 	const listRef = useRef<FlashListRef<Item>>(null);
@@ -26,9 +27,12 @@ export function FastScrollList<Item>({
 				// A new sort or filter keeps the offset instead of following an item.
 				maintainVisibleContentPosition={{ disabled: true }}
 				showsVerticalScrollIndicator={!scroller.isEnabled}
-				onScroll={
-					scroller.isEnabled ? ({ nativeEvent }) => scroller.handleScroll(nativeEvent) : undefined
-				}
+				onScroll={(event) => {
+					onScroll?.(event);
+					if (scroller.isEnabled) {
+						scroller.handleScroll(event.nativeEvent);
+					}
+				}}
 				{...props}
 			/>
 			{scroller.isEnabled && <FastScroller controller={scroller} renderLabel={renderScrollLabel} />}

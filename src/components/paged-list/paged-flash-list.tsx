@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import type { ScrollViewProps } from "react-native";
 import { type PagedSource, usePagedItem, usePagedList } from "~/state/paged-list";
 import { ListRowSkeleton, ListSkeleton } from "../list-row";
 import { ErrorState } from "../states/empty-state";
@@ -17,6 +18,7 @@ interface PagedFlashListProps<Item> {
 	/** Returns the fast scroller's label for an item, such as its initial. */
 	getScrollLabel?: (item: Item) => string | null;
 	columnCount?: number;
+	onScroll?: ScrollViewProps["onScroll"];
 }
 
 /** A list of any length, with its loading, error and empty states and a fast scroller. */
@@ -28,6 +30,7 @@ export function PagedFlashList<Item>({
 	emptyState,
 	getScrollLabel,
 	columnCount = 1,
+	onScroll,
 }: PagedFlashListProps<Item>): ReactElement {
 	const { countQuery, indexes } = usePagedList(source);
 	const renderPlaceholder = (): ReactElement => {
@@ -41,6 +44,7 @@ export function PagedFlashList<Item>({
 		<FastScrollList
 			data={indexes}
 			numColumns={columnCount}
+			onScroll={onScroll}
 			keyExtractor={String}
 			renderItem={({ item: index }) => (
 				<PagedItem source={source} index={index}>

@@ -12,6 +12,10 @@ import {
 	PlayButtons,
 } from "~/components/library/collection-header";
 import { AlbumTrackRow } from "~/components/library/track-row";
+import {
+	type ScrollHandler,
+	useCollectionScroll,
+} from "~/components/library/use-collection-scroll";
 import { MenuButton } from "~/components/list-row";
 import { showAlbumMenu } from "~/components/menus/album-menu";
 import { getArtistHref } from "~/components/screen/navigation";
@@ -37,8 +41,11 @@ export function AlbumPage(): ReactElement {
 		tracks: await services.library.listTracks({ kind: "album", albumKey }),
 	}));
 	const album = query.data?.album;
+	const { isTitleHidden, handleScroll } = useCollectionScroll();
+
 	return (
 		<Screen
+			title={isTitleHidden ? album?.title : undefined}
 			tintCoverRef={album?.coverRef}
 			actions={
 				album && <MenuButton name={album.title} onPress={() => showAlbumMenu(services, album)} />
@@ -46,7 +53,11 @@ export function AlbumPage(): ReactElement {
 		>
 			<QueryView query={query} skeleton={<CollectionSkeleton />}>
 				{({ tracks }) =>
-					album ? <AlbumContent album={album} tracks={tracks} /> : <NotFoundState />
+					album ? (
+						<AlbumContent album={album} tracks={tracks} onScroll={handleScroll} />
+					) : (
+						<NotFoundState />
+					)
 				}
 			</QueryView>
 		</Screen>
@@ -57,7 +68,13 @@ function getDiscNumber(track: Track): number {
 	return track.discNumber ?? 1;
 }
 
-function AlbumContent({ album, tracks }: { album: Album; tracks: Track[] }): ReactElement {
+interface AlbumContentProps {
+	album: Album;
+	tracks: Track[];
+	onScroll: ScrollHandler;
+}
+
+function AlbumContent({ album, tracks, onScroll }: AlbumContentProps): ReactElement {
 	const { t } = useTranslation("library");
 	const listPadding = useListPadding();
 	const collection = createListCollection(
@@ -70,6 +87,7 @@ function AlbumContent({ album, tracks }: { album: Album; tracks: Track[] }): Rea
 	return (
 		<FlashList
 			data={tracks}
+			onScroll={onScroll}
 			keyExtractor={(track) => String(track.id)}
 			contentContainerStyle={listPadding}
 			ListHeaderComponent={

@@ -11,6 +11,10 @@ import {
 	PlayButtons,
 } from "~/components/library/collection-header";
 import { TrackRow } from "~/components/library/track-row";
+import {
+	type ScrollHandler,
+	useCollectionScroll,
+} from "~/components/library/use-collection-scroll";
 import { MenuButton } from "~/components/list-row";
 import { showArtistMenu } from "~/components/menus/artist-menu";
 import { PagedFlashList } from "~/components/paged-list/paged-flash-list";
@@ -36,8 +40,11 @@ export function ArtistPage(): ReactElement {
 		albums: await services.library.listArtistAlbums(artistKey),
 	}));
 	const artist = query.data?.artist;
+	const { isTitleHidden, handleScroll } = useCollectionScroll();
+
 	return (
 		<Screen
+			title={isTitleHidden ? artist?.name : undefined}
 			tintCoverRef={artist?.coverRef}
 			actions={
 				artist && <MenuButton name={artist.name} onPress={() => showArtistMenu(services, artist)} />
@@ -45,14 +52,24 @@ export function ArtistPage(): ReactElement {
 		>
 			<QueryView query={query} skeleton={<CollectionSkeleton />}>
 				{({ albums }) =>
-					artist ? <ArtistContent artist={artist} albums={albums} /> : <NotFoundState />
+					artist ? (
+						<ArtistContent artist={artist} albums={albums} onScroll={handleScroll} />
+					) : (
+						<NotFoundState />
+					)
 				}
 			</QueryView>
 		</Screen>
 	);
 }
 
-function ArtistContent({ artist, albums }: { artist: Artist; albums: Album[] }): ReactElement {
+interface ArtistContentProps {
+	artist: Artist;
+	albums: Album[];
+	onScroll: ScrollHandler;
+}
+
+function ArtistContent({ artist, albums, onScroll }: ArtistContentProps): ReactElement {
 	const { t } = useTranslation(["common", "library"]);
 	const services = useServices();
 	const list = { kind: "artist", artistKey: artist.key } as const;
@@ -60,6 +77,7 @@ function ArtistContent({ artist, albums }: { artist: Artist; albums: Album[] }):
 	return (
 		<PagedFlashList
 			source={createTrackSource(services, list)}
+			onScroll={onScroll}
 			renderHeader={(trackCount = artist.trackCount) => (
 				<>
 					<CollectionHeader

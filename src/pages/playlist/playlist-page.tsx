@@ -4,6 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CollectionSkeleton } from "~/components/library/collection-header";
 import { TrackRow } from "~/components/library/track-row";
+import {
+	type ScrollHandler,
+	useCollectionScroll,
+} from "~/components/library/use-collection-scroll";
 import { MenuButton } from "~/components/list-row";
 import { showPlaylistMenu } from "~/components/menus/playlist-menu";
 import { PagedFlashList } from "~/components/paged-list/paged-flash-list";
@@ -24,9 +28,11 @@ export function PlaylistPage(): ReactElement {
 	const services = useServices();
 	const query = useRoutePlaylist();
 	const playlist = query.data;
+	const { isTitleHidden, handleScroll } = useCollectionScroll();
+
 	return (
 		<Screen
-			title={playlist?.trackCount === 0 ? playlist.name : undefined}
+			title={isTitleHidden || playlist?.trackCount === 0 ? playlist?.name : undefined}
 			tintCoverRef={playlist?.coverRefs[0]}
 			actions={
 				playlist && (
@@ -38,13 +44,24 @@ export function PlaylistPage(): ReactElement {
 			}
 		>
 			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{() => (playlist ? <PlaylistContent playlist={playlist} /> : <NotFoundState />)}
+				{() =>
+					playlist ? (
+						<PlaylistContent playlist={playlist} onScroll={handleScroll} />
+					) : (
+						<NotFoundState />
+					)
+				}
 			</QueryView>
 		</Screen>
 	);
 }
 
-function PlaylistContent({ playlist }: { playlist: Playlist }): ReactElement {
+interface PlaylistContentProps {
+	playlist: Playlist;
+	onScroll: ScrollHandler;
+}
+
+function PlaylistContent({ playlist, onScroll }: PlaylistContentProps): ReactElement {
 	const { t } = useTranslation("playlists");
 	const services = useServices();
 	const { playlists } = services;
@@ -62,6 +79,7 @@ function PlaylistContent({ playlist }: { playlist: Playlist }): ReactElement {
 				countItems: async () => (await playlists.getPlaylist(id))?.trackCount ?? 0,
 				listItems: (page) => playlists.listItems(id, page),
 			}}
+			onScroll={onScroll}
 			renderHeader={
 				playlist.trackCount > 0 ? () => <PlaylistHeader playlist={playlist} /> : undefined
 			}
