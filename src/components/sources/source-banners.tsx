@@ -21,6 +21,13 @@ export function ReconnectBanner({ source }: { source: Source }): ReactElement {
 	);
 }
 
+/** One banner for each source that needs a new sign-in. */
+export function ReconnectBanners(): ReactElement[] {
+	return useObservable(useServices().sources.list)
+		.filter((source) => source.status === "needsAuth")
+		.map((source) => <ReconnectBanner key={source.id} source={source} />);
+}
+
 /** Renders only while the audio-files permission is missing. */
 export function GrantAccessBanner(): ReactElement | null {
 	const { t } = useTranslation("sources");

@@ -6,6 +6,7 @@ import type { DownloadSummary } from "~/core/downloads/download-service";
 import { Button, type ButtonProps } from "~/primitives/button";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
+import { useObservable } from "~/state/use-observable";
 import { confirmCancelAll } from "./download-prompts";
 
 interface DownloadSectionHeaderProps {
@@ -20,6 +21,7 @@ export function DownloadSectionHeader({
 }: DownloadSectionHeaderProps): ReactElement | null {
 	const { t } = useTranslation("downloads");
 	const services = useServices();
+	const waitReason = useObservable(services.downloads.waitReason);
 	if (rowIndex === pendingCount + failedCount) {
 		return <SectionHeader isInList title={t("sections.done")} />;
 	}
@@ -48,7 +50,13 @@ export function DownloadSectionHeader({
 				onPress={() => runAction(() => confirmCancelAll(services, pendingCount))}
 			/>
 		);
-		return <SectionHeader isInList title={t("sections.pending")} action={action} />;
+		return (
+			<SectionHeader
+				isInList
+				title={t(waitReason ? "sections.waiting" : "sections.running")}
+				action={action}
+			/>
+		);
 	}
 	return null;
 }

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Banner } from "~/components/banner";
 import { Card } from "~/components/card";
+import { ReconnectBanners } from "~/components/sources/source-banners";
 import type { DownloadSummary } from "~/core/downloads/download-service";
 import { ProgressBar } from "~/primitives/progress";
 import { Text } from "~/primitives/text";
@@ -21,6 +22,7 @@ export function DownloadsHeader({ summary }: { summary: DownloadSummary }): Reac
 	return (
 		<View style={styles.header}>
 			{summary.pendingCount > 0 && <WaitBanner />}
+			{summary.failedCount > 0 && <ReconnectBanners />}
 			<StorageCard summary={summary} />
 		</View>
 	);

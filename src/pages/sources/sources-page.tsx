@@ -7,7 +7,7 @@ import { ScrollScreen } from "~/components/screen/screen";
 import { SectionHeader } from "~/components/section-header";
 import { SettingRow } from "~/components/setting-row";
 import { AddSourceCards } from "~/components/sources/add-source-cards";
-import { GrantAccessBanner, ReconnectBanner } from "~/components/sources/source-banners";
+import { GrantAccessBanner, ReconnectBanners } from "~/components/sources/source-banners";
 import { SOURCE_ICONS } from "~/components/sources/source-icons";
 import { Spinner } from "~/primitives/spinner";
 import { formatSourceName } from "~/state/format";
@@ -22,11 +22,7 @@ export function SourcesPage(): ReactElement {
 		<ScrollScreen title={t("title")}>
 			<OfflineBanner />
 			<GrantAccessBanner />
-			{sources
-				.filter((source) => source.status === "needsAuth")
-				.map((source) => (
-					<ReconnectBanner key={source.id} source={source} />
-				))}
+			<ReconnectBanners />
 			<Card>
 				{sources.map((source) => (
 					<SettingRow
