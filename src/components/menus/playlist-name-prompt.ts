@@ -11,7 +11,7 @@ function validateName(name: string): string | undefined {
 	}
 	return issue.code === "too_small"
 		? t("nameRequired")
-		: t("nameTooLong", { maxLength: MAX_PLAYLIST_NAME_LENGTH });
+		: i18n.t("nameTooLong", { maxLength: MAX_PLAYLIST_NAME_LENGTH });
 }
 
 /** Asks for the name of a new playlist, or for a replacement of `currentName`. */

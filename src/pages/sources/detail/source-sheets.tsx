@@ -16,7 +16,7 @@ function validateName(name: string): string | undefined {
 		return i18n.t("sources:detail.nameRequired");
 	}
 	return name.trim().length > MAX_NAME_LENGTH
-		? i18n.t("sources:detail.nameTooLong", { count: MAX_NAME_LENGTH })
+		? i18n.t("nameTooLong", { maxLength: MAX_NAME_LENGTH })
 		: undefined;
 }
 
