@@ -10,7 +10,7 @@ import { Text } from "~/primitives/text";
 import { usePlayedFraction } from "~/state/playback";
 import { useCurrentStation } from "~/state/radio";
 import { useServices } from "~/state/services";
-import { formatSubtitle } from "../player/describe-now-playing";
+import { formatNowPlayingSubtitle } from "../player/format-now-playing-subtitle";
 import { NowPlayingArtwork } from "../player/now-playing-artwork";
 import { PlayPauseButton } from "../player/play-pause-button";
 
@@ -34,7 +34,7 @@ export function MiniPlayerBar({
 	const { t } = useTranslation("player");
 	const { playback } = useServices();
 	const radio = useCurrentStation();
-	const subtitle = formatSubtitle(nowPlaying, radio);
+	const subtitle = formatNowPlayingSubtitle(nowPlaying, radio);
 	const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAXIMUM_FONT_SCALE };
 	return (
 		<View style={styles.bar}>

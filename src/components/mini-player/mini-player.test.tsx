@@ -16,11 +16,17 @@ async function renderPlaying(): Promise<void> {
 	renderApp(device.services);
 }
 
-it("skips and pauses", async () => {
+it("skips to the next track", async () => {
 	await renderPlaying();
 
 	await pressControl("Next");
-	await screen.findByRole("button", { name: "Open player: B, Unknown artist" });
+
+	expect(await screen.findByLabelText("Open player: B, Unknown artist")).toBeOnTheScreen();
+});
+
+it("pauses", async () => {
+	await renderPlaying();
+
 	await pressControl("Pause");
 
 	expect(getDevice().services.playback.status.get()).toBe("paused");

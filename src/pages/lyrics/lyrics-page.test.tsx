@@ -61,16 +61,16 @@ it("stops following during a manual scroll, and resumes after a delay", async ()
 });
 
 it("shows progress while it fetches, then the lyrics and their origin", async () => {
-	let openGate = (): void => {};
+	let releaseResponse = (): void => {};
 	lyricsApi.responseGate = new Promise((resolve) => {
-		openGate = resolve;
+		releaseResponse = resolve;
 	});
 	lyricsApi.textByTitle.set("A", "Plain words");
 	await renderLyrics();
 
 	await pressControl("Fetch online");
 	await screen.findByText("Looking for lyrics…");
-	openGate();
+	releaseResponse();
 
 	expect(await screen.findByText("Plain words")).toBeOnTheScreen();
 	expect(screen.getByText("Lyrics found online")).toBeOnTheScreen();

@@ -1,24 +1,21 @@
-import { ArrowDown2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 import { TrackBackdrop } from "~/components/player/cover-backdrop";
+import { CoverHeader } from "~/components/player/cover-header";
 import { LightStatusBar } from "~/components/player/light-status-bar";
 import { NothingPlayingPage } from "~/components/player/nothing-playing-page";
 import { SeekBar } from "~/components/player/seek-bar";
 import { TransportControls } from "~/components/player/transport-controls";
-import { goBack } from "~/components/screen/navigation";
 import type { Track } from "~/core/models/track";
 import { MoreGlyph } from "~/primitives/glyphs";
 import { IconButton } from "~/primitives/icon-button";
 import { Spinner } from "~/primitives/spinner";
-import { Text } from "~/primitives/text";
 import { formatArtist } from "~/state/format";
 import { useNowPlaying } from "~/state/playback";
 import { useServices } from "~/state/services";
-import { TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { LyricsBody } from "./lyrics-body";
 import { showLyricsMenu } from "./lyrics-menu";
 import { useLyrics } from "./use-lyrics";
@@ -51,34 +48,23 @@ function TrackLyrics({ track }: { track: Track }): ReactElement {
 	const query = useLyrics(track);
 	const origin = query.data?.origin;
 	const onlineFetch = useOnlineLyricsFetch(track, origin !== undefined);
+	const isRefetching = origin !== undefined && onlineFetch.isPending;
+	const menuButton = origin && (
+		<IconButton
+			icon={MoreGlyph}
+			color="onCover"
+			label={t("menu")}
+			onPress={() => showLyricsMenu({ lyricsService, track, origin, onFetch: onlineFetch.start })}
+		/>
+	);
 	return (
 		<>
-			<View style={styles.header}>
-				<IconButton icon={ArrowDown2} color="onCover" label={t("close")} onPress={goBack} />
-				<View style={styles.titles}>
-					<Text role="heading" variant="rowTitle" color="onCover" numberOfLines={1} isCentered>
-						{track.title}
-					</Text>
-					<Text variant="secondary" color="onCoverSecondary" numberOfLines={1} isCentered>
-						{origin && onlineFetch.isPending ? t("fetch.pending") : formatArtist(track.artist)}
-					</Text>
-				</View>
-				<View style={styles.menu}>
-					{origin &&
-						(onlineFetch.isPending ? (
-							<Spinner color="onCover" />
-						) : (
-							<IconButton
-								icon={MoreGlyph}
-								color="onCover"
-								label={t("menu")}
-								onPress={() =>
-									showLyricsMenu({ lyricsService, track, origin, onFetch: onlineFetch.start })
-								}
-							/>
-						))}
-				</View>
-			</View>
+			<CoverHeader
+				title={track.title}
+				caption={isRefetching ? t("fetch.pending") : formatArtist(track.artist)}
+				closeLabel={t("close")}
+				menuButton={isRefetching ? <Spinner color="onCover" /> : menuButton}
+			/>
 			<View style={styles.body}>
 				<LyricsBody track={track} query={query} onlineFetch={onlineFetch} />
 			</View>
@@ -94,14 +80,6 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.coverBackground,
 		opacity: 0.5,
 	},
-	header: {
-		minHeight: 56,
-		flexDirection: "row",
-		alignItems: "center",
-		paddingHorizontal: theme.space(1.5),
-	},
-	titles: { flex: 1 },
-	menu: { width: TOUCH_TARGET_SIZE },
 	body: { flex: 1, overflow: "hidden", marginTop: theme.space(1) },
 	controls: { paddingHorizontal: theme.space(3), paddingBottom: theme.space(1.5) },
 }));

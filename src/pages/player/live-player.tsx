@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CoverBackdrop } from "~/components/player/cover-backdrop";
-import { formatSubtitle } from "~/components/player/describe-now-playing";
+import { formatNowPlayingSubtitle } from "~/components/player/format-now-playing-subtitle";
 import { CoverHeading } from "~/components/player/track-heading";
 import { TransportControls } from "~/components/player/transport-controls";
 import { StationFavoriteButton } from "~/components/radio/station-favorite-button";
@@ -36,7 +36,7 @@ export function LivePlayer({ nowPlaying, radio }: LivePlayerProps): ReactElement
 		>
 			<CoverHeading
 				title={nowPlaying.title}
-				subtitle={formatSubtitle(nowPlaying, radio)}
+				subtitle={formatNowPlayingSubtitle(nowPlaying, radio)}
 				trailing={<StationFavoriteButton station={station} size={26} color="onCover" />}
 			/>
 			<View style={styles.liveLine}>

@@ -1,15 +1,11 @@
-import { ArrowDown2 } from "iconsax-react-nativejs";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { CoverHeader } from "~/components/player/cover-header";
 import { NowPlayingArtwork } from "~/components/player/now-playing-artwork";
 import { SquareSlot } from "~/components/player/square-slot";
-import { goBack } from "~/components/screen/navigation";
-import { IconButton } from "~/primitives/icon-button";
-import { Text } from "~/primitives/text";
-import { TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { useIsShortWindow } from "~/theme/use-is-short-window";
 
 interface PlayerLayoutProps {
@@ -32,19 +28,7 @@ export function PlayerLayout({
 	return (
 		<View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
 			{backdrop}
-			<View style={styles.header(isShortWindow)}>
-				<IconButton icon={ArrowDown2} color="onCover" label={t("close")} onPress={goBack} />
-				<Text
-					variant="label"
-					color="onCoverSecondary"
-					numberOfLines={1}
-					isCentered
-					style={styles.caption}
-				>
-					{caption}
-				</Text>
-				<View style={styles.menu}>{menuButton}</View>
-			</View>
+			<CoverHeader caption={caption} closeLabel={t("close")} menuButton={menuButton} />
 			<View style={styles.body(isShortWindow)}>
 				<SquareSlot>{(size) => <NowPlayingArtwork size={size} hasShadow />}</SquareSlot>
 				<View style={styles.controls(isShortWindow)}>{children}</View>
@@ -55,14 +39,6 @@ export function PlayerLayout({
 
 const styles = StyleSheet.create((theme) => ({
 	screen: { flex: 1, backgroundColor: theme.colors.coverBackground },
-	header: (isShortWindow: boolean) => ({
-		minHeight: isShortWindow ? 48 : 56,
-		flexDirection: "row",
-		alignItems: "center",
-		paddingHorizontal: theme.space(1.5),
-	}),
-	caption: { flex: 1 },
-	menu: { width: TOUCH_TARGET_SIZE },
 	body: (isShortWindow: boolean) => ({
 		flex: 1,
 		gap: theme.space(isShortWindow ? 1.5 : 2),

@@ -23,14 +23,18 @@ it("shows where the track plays from and where it is stored", async () => {
 	expect(screen.getByText("MP3 • On this phone")).toBeOnTheScreen();
 });
 
-it("cycles the repeat modes and toggles shuffle", async () => {
-	for (const name of ["Repeat: off", "Repeat: all", "Repeat: one", "Shuffle: off"]) {
+it("cycles the repeat mode from off through all and one to off", async () => {
+	for (const name of ["Repeat: off", "Repeat: all", "Repeat: one"]) {
 		await pressControl(name);
 	}
 
-	const { playback } = getDevice().services;
-	expect(playback.repeatMode.get()).toBe("off");
-	expect(isQueueShuffled(playback.queue.get())).toBe(true);
+	expect(getDevice().services.playback.repeatMode.get()).toBe("off");
+});
+
+it("shuffles the queue", async () => {
+	await pressControl("Shuffle: off");
+
+	expect(isQueueShuffled(getDevice().services.playback.queue.get())).toBe(true);
 });
 
 it("marks the track as a favorite", async () => {
@@ -47,12 +51,18 @@ it("seeks by 10 seconds through the slider's accessibility action", async () => 
 	expect(slider).toHaveAccessibilityValue({ text: "0:10 of 0:30" });
 });
 
-it("counts a preset sleep timer down, and cancels it", async () => {
+it("counts a preset sleep timer down", async () => {
 	await pressControl("Sleep timer");
 	await pressControl("30 minutes");
 	act(() => getDevice().clock.advance(10 * 60_000));
 
-	await pressControl(/^Sleep timer: (20:00|19:\d\d)$/);
+	expect(await screen.findByLabelText(/^Sleep timer: (20:00|19:\d\d)$/)).toBeOnTheScreen();
+});
+
+it("cancels a sleep timer", async () => {
+	act(() => getDevice().services.playback.sleepTimer.start(30));
+
+	await pressControl(/^Sleep timer: /);
 	await pressControl("Cancel timer");
 
 	expect(getDevice().services.playback.sleepTimer.state.get()).toBeNull();
@@ -74,7 +84,7 @@ it.each([
 	expect(getDevice().services.playback.sleepTimer.state.get() !== null).toBe(isValid);
 });
 
-it("has no seek bar for radio, and returns to the queue", async () => {
+async function playStation(): Promise<void> {
 	const { radio } = getDevice().services;
 	act(() => {
 		for (const station of radio.listCurated().slice(0, 1)) {
@@ -82,7 +92,16 @@ it("has no seek bar for radio, and returns to the queue", async () => {
 		}
 	});
 	await screen.findByText("Live radio");
+}
+
+it("has no seek bar for radio", async () => {
+	await playStation();
+
 	expect(screen.queryByLabelText("Song position")).toBeNull();
+});
+
+it("returns from radio to the queue", async () => {
+	await playStation();
 
 	await pressControl("Back to your queue");
 

@@ -5,7 +5,10 @@ import { formatArtist, joinDetails } from "~/state/format";
 import { getCountryName } from "~/state/radio";
 
 /** Returns the line under the title. `radio` is null for a track. */
-export function formatSubtitle({ artist, album }: NowPlaying, radio: RadioState | null): string {
+export function formatNowPlayingSubtitle(
+	{ artist, album }: NowPlaying,
+	radio: RadioState | null,
+): string {
 	if (!radio) {
 		return formatArtist(artist);
 	}
