@@ -1,10 +1,12 @@
 import type {
 	AppLifecycle,
+	ColorScheme,
 	NetworkMonitor,
 	NetworkType,
 	PermissionName,
 	PermissionStatus,
 	Permissions,
+	SystemAppearance,
 	Unsubscribe,
 } from "~/core/platform/device";
 import { ObservableValue } from "~/core/utilities/observable-value";
@@ -34,6 +36,14 @@ export class FakeAppLifecycle implements AppLifecycle {
 
 	enterForeground(): void {
 		this.foregroundCount.set(this.foregroundCount.get() + 1);
+	}
+}
+
+export class FakeSystemAppearance implements SystemAppearance {
+	colorScheme: ColorScheme = "auto";
+
+	setColorScheme(colorScheme: ColorScheme): void {
+		this.colorScheme = colorScheme;
 	}
 }
 

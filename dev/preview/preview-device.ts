@@ -5,7 +5,12 @@ import type {
 	PermissionStatus,
 } from "~/core/platform/device";
 import { FakeClock } from "../fakes/fake-clock";
-import { FakeAppLifecycle, FakeNetworkMonitor, FakePermissions } from "../fakes/fake-device";
+import {
+	FakeAppLifecycle,
+	FakeNetworkMonitor,
+	FakePermissions,
+	FakeSystemAppearance,
+} from "../fakes/fake-device";
 import { backendUrl } from "./backend-client";
 
 const NETWORK_TYPE_KEY = "tunebrook.networkType";
@@ -33,6 +38,7 @@ export const previewDevice = {
 		(localStorage.getItem(NETWORK_TYPE_KEY) as NetworkType | null) ?? "wifi",
 	),
 	appLifecycle: new FakeAppLifecycle(),
+	systemAppearance: new FakeSystemAppearance(),
 	permissions: new StoredPermissions(),
 };
 

@@ -9,7 +9,12 @@ import type { Configuration } from "~/core/platform/configuration";
 import { createDevConfiguration } from "../fakes/create-dev-configuration";
 import { FakeBilling } from "../fakes/fake-billing";
 import { FakeClock } from "../fakes/fake-clock";
-import { FakeAppLifecycle, FakeNetworkMonitor, FakePermissions } from "../fakes/fake-device";
+import {
+	FakeAppLifecycle,
+	FakeNetworkMonitor,
+	FakePermissions,
+	FakeSystemAppearance,
+} from "../fakes/fake-device";
 import { FakeDownloader } from "../fakes/fake-downloader";
 import { FakeMediaSession } from "../fakes/fake-media-session";
 import { MemoryKeyValueStore, MemorySecureStore } from "../fakes/memory-stores";
@@ -36,6 +41,7 @@ export class TestDevice {
 	readonly oauthBrowser = new FakeOAuthBrowser();
 	readonly networkMonitor = new FakeNetworkMonitor();
 	readonly appLifecycle = new FakeAppLifecycle();
+	readonly systemAppearance = new FakeSystemAppearance();
 	readonly httpClient = createNodeHttpClient(this.networkMonitor);
 	readonly configuration: Configuration;
 	readonly fileSystem: NodeFileSystem;
@@ -115,6 +121,7 @@ export class TestDevice {
 			randomSource: { getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) },
 			networkMonitor: this.networkMonitor,
 			appLifecycle: this.appLifecycle,
+			systemAppearance: this.systemAppearance,
 			permissions: this.permissions,
 			stationLogos: nodeStationLogos,
 			createBilling: this.createBilling,

@@ -11,6 +11,7 @@ import { SongIdentifier } from "./enrichment/song-identifier";
 import type { Platform } from "./platform";
 import { createPlayback, type PlaybackServices } from "./playback/create-playback";
 import { RadioService } from "./radio/radio-service";
+import { startAppearanceSync } from "./settings/start-appearance-sync";
 import { startSourceRefresh } from "./sources/source-refresh";
 import { runInBackground } from "./utilities/async";
 
@@ -39,6 +40,7 @@ export async function createServices(platform: Platform): Promise<Services> {
 	base.events.on("tracksRemoved", () =>
 		runInBackground("Deleting unused covers", base.covers.deleteUnusedCovers()),
 	);
+	startAppearanceSync(base);
 	startCoverRefresh(base);
 	startSourceRefresh(base);
 	return {

@@ -24,6 +24,7 @@ import { DATABASE_DIRECTORY_URI, FILES_DIRECTORY_URI } from "./private-directori
 import { secureStore } from "./secure-store";
 import { openSqlDatabase } from "./sql-database";
 import { stationLogos } from "./station-logos";
+import { systemAppearance } from "./system-appearance";
 
 export async function createNativePlatform(): Promise<Platform> {
 	const configuration = createConfiguration();
@@ -51,6 +52,7 @@ export async function createNativePlatform(): Promise<Platform> {
 		randomSource: { getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)) },
 		networkMonitor,
 		appLifecycle,
+		systemAppearance,
 		permissions,
 		stationLogos,
 		oauthBrowser,

@@ -19,6 +19,14 @@ export interface AppLifecycle {
 	subscribeToForeground(listener: () => void): Unsubscribe;
 }
 
+/** "auto" is the phone's own color scheme. */
+export type ColorScheme = "light" | "dark" | "auto";
+
+export interface SystemAppearance {
+	/** Sets the colors of what the system draws for the app, such as pickers and text menus. */
+	setColorScheme(colorScheme: ColorScheme): void;
+}
+
 export type PermissionName = "audioFiles" | "microphone";
 
 /** "denied" can be requested again; "blocked" changes only in the system settings. */

@@ -11,6 +11,7 @@ import type {
 	OAuthBrowser,
 	Permissions,
 	RandomSource,
+	SystemAppearance,
 } from "./device";
 import type { Downloader } from "./downloader";
 import type { FileSystem } from "./file-system";
@@ -40,6 +41,7 @@ export interface Platform {
 	randomSource: RandomSource;
 	networkMonitor: NetworkMonitor;
 	appLifecycle: AppLifecycle;
+	systemAppearance: SystemAppearance;
 	permissions: Permissions;
 	stationLogos: StationLogos;
 	createBilling: BillingFactory;
