@@ -107,6 +107,23 @@ test.each([
 	expect(await getFirstLine(track)).toBe("Mine");
 });
 
+test("refuses the user's synced lyrics with a row that has no timestamp", async () => {
+	const track = await scanSong();
+
+	await expect(
+		lyrics.saveLyrics(track.id, "user", "[ar:Inés]\n[00:01.00]Timed\n\nUntimed"),
+	).rejects.toMatchObject({ row: "Untimed" });
+	expect(await lyrics.getLyrics(track)).toBeNull();
+});
+
+test("accepts online synced lyrics with a row that has no timestamp", async () => {
+	const track = await scanSong();
+
+	await lyrics.saveLyrics(track.id, "online", "Credits\n[00:01.00]Timed");
+
+	expect(await getFirstLine(track)).toBe("Timed");
+});
+
 test("saving and deleting announce the change", async () => {
 	const track = await scanSong();
 	const listener = jest.fn();

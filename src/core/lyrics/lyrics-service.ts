@@ -8,7 +8,7 @@ import type { SourceClient } from "../sources/source-client";
 import { hasSourceErrorCode, SourceError } from "../sources/source-error";
 import type { ReadonlyValue } from "../utilities/observable-value";
 import { parseStoredJson } from "../utilities/stored-value";
-import { MAX_LYRICS_LENGTH, parseLyricsWithinLimit } from "./parse-lyrics";
+import { findUntimedRow, MAX_LYRICS_LENGTH, parseLyricsWithinLimit } from "./parse-lyrics";
 
 /** A rescan rewrites the "file" row, so its deletion is recorded in a row of its own. */
 const DELETED_FILE_ORIGIN = "deletedFile";
@@ -41,6 +41,13 @@ export class InvalidLyricsError extends Error {
 	constructor(readonly code: "empty" | "tooLong") {
 		super(`Lyrics text must hold 1 to ${MAX_LYRICS_LENGTH} characters (${code}).`);
 		this.name = "InvalidLyricsError";
+	}
+}
+
+export class UntimedLyricsRowError extends Error {
+	constructor(readonly row: string) {
+		super(`The row "${row}" of synced lyrics has no timestamp.`);
+		this.name = "UntimedLyricsRowError";
 	}
 }
 
@@ -84,11 +91,18 @@ export class LyricsService {
 		}
 	}
 
-	/** Stores LRC or plain `text`. Rejects with InvalidLyricsError and then changes nothing. */
+	/**
+	 * Stores LRC or plain `text`. Rejects with InvalidLyricsError, or with UntimedLyricsRowError
+	 * instead of dropping a row that the user typed, and then changes nothing.
+	 */
 	async saveLyrics(trackId: number, origin: "user" | "online", text: string): Promise<void> {
 		const lines = parseLyricsWithinLimit(text);
 		if (lines === null || lines.length === 0) {
 			throw new InvalidLyricsError(lines === null ? "tooLong" : "empty");
+		}
+		const untimedRow = origin === "user" ? findUntimedRow(text) : undefined;
+		if (untimedRow !== undefined) {
+			throw new UntimedLyricsRowError(untimedRow);
 		}
 		await this.writeRow(trackId, origin, lines, null);
 		this.dependencies.events.emit("dataChanged", "lyrics");

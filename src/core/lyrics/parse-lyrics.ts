@@ -39,10 +39,7 @@ export function parseLyricsWithinLimit(text: string): LyricLine[] | null {
 	if (text.length > MAX_LYRICS_LENGTH) {
 		return null;
 	}
-	const rows = text
-		.normalize("NFC")
-		.split(LINE_BREAK)
-		.map((row) => row.replaceAll("\0", "").trim());
+	const rows = splitRows(text);
 	const offsetMs = Number(OFFSET_TAG.exec(text)?.[1] ?? 0);
 	const syncedLines = rows.flatMap((row) => parseSyncedRow(row, offsetMs));
 	const lines =
@@ -54,6 +51,22 @@ export function parseLyricsWithinLimit(text: string): LyricLine[] | null {
 		return null;
 	}
 	return textLength === 0 ? [] : lines;
+}
+
+/** Returns the first row of words that parsing drops because only other rows have a timestamp. */
+export function findUntimedRow(text: string): string | undefined {
+	const rows = splitRows(text);
+	const hasTimestamp = (row: string): boolean => LEADING_TIMESTAMPS.test(row);
+	return rows.some(hasTimestamp)
+		? rows.find((row) => row !== "" && !hasTimestamp(row) && !HEADER_TAG.test(row))
+		: undefined;
+}
+
+function splitRows(text: string): string[] {
+	return text
+		.normalize("NFC")
+		.split(LINE_BREAK)
+		.map((row) => row.replaceAll("\0", "").trim());
 }
 
 function parseSyncedRow(row: string, offsetMs: number): SyncedLine[] {

@@ -9,8 +9,9 @@ import { useDiscardGuard } from "~/components/screen/use-discard-guard";
 import { NotFoundState } from "~/components/states/not-found-state";
 import { QueryView } from "~/components/states/query-view";
 import { formatLyrics } from "~/core/lyrics/format-lyrics";
-import { InvalidLyricsError } from "~/core/lyrics/lyrics-service";
+import { InvalidLyricsError, UntimedLyricsRowError } from "~/core/lyrics/lyrics-service";
 import type { Track } from "~/core/models/track";
+import { i18n } from "~/i18n";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 import { FormTextField } from "~/primitives/text-field";
@@ -22,6 +23,7 @@ import { useDataQuery } from "~/state/use-data-query";
 
 /** The field scrolls itself, and this much of the window still fits above the keyboard. */
 const FIELD_HEIGHT_FRACTION = 0.4;
+const MAX_QUOTED_ROW_LENGTH = 30;
 
 interface LyricsDraft {
 	track: Track;
@@ -49,6 +51,18 @@ export function LyricsEditorPage(): ReactElement {
 	);
 }
 
+function describeSaveError(error: unknown): string {
+	if (error instanceof UntimedLyricsRowError) {
+		const characters = [...error.row];
+		const ellipsis = characters.length > MAX_QUOTED_ROW_LENGTH ? "…" : "";
+		const line = characters.slice(0, MAX_QUOTED_ROW_LENGTH).join("") + ellipsis;
+		return i18n.t("lyrics:editor.errors.untimedLine", { line });
+	}
+	return error instanceof InvalidLyricsError
+		? i18n.t(`lyrics:editor.errors.${error.code}`)
+		: describeError(error);
+}
+
 function LyricsForm({ track, initialText }: LyricsDraft): ReactElement {
 	const { t } = useTranslation(["lyrics", "common"]);
 	const { lyrics } = useServices();
@@ -70,10 +84,7 @@ function LyricsForm({ track, initialText }: LyricsDraft): ReactElement {
 			await lyrics.saveLyrics(track.id, "user", text);
 			showToast(t("editor.saved"));
 		} catch (error) {
-			const isInvalid = error instanceof InvalidLyricsError;
-			setError("text", {
-				message: isInvalid ? t(`editor.errors.${error.code}`) : describeError(error),
-			});
+			setError("text", { message: describeSaveError(error) });
 		}
 	});
 	return (
