@@ -4,14 +4,14 @@ import { Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
 import { ToastHost } from "~/primitives/toast";
-import { useTabShellInsets } from "~/state/layout";
 import { sheetsAtom } from "./sheet-stack";
 import { SheetView } from "./sheet-view";
+import { useToastOffset } from "./toast-offset";
 
 /** Renders the sheets and the toast above every screen. */
 export function OverlayHost(): ReactElement {
 	const [sheets, setSheets] = useAtom(sheetsAtom);
-	const insets = useTabShellInsets();
+	const toastOffset = useToastOffset();
 	const topSheet = sheets.findLast((sheet) => !sheet.isClosing);
 	// Android keeps the process for playback after it destroys the screens.
 	useEffect(() => () => setSheets([]), [setSheets]);
@@ -21,7 +21,7 @@ export function OverlayHost(): ReactElement {
 			{sheets.map((sheet) => (
 				<SheetView key={sheet.id} sheet={sheet} isTopSheet={sheet === topSheet} />
 			))}
-			<ToastHost bottomOffset={insets.bottom + 8} />
+			<ToastHost bottomOffset={toastOffset} />
 		</>
 	);
 	if (Platform.OS !== "ios") {

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { BottomControls } from "~/components/player/bottom-controls";
 import { TrackBackdrop } from "~/components/player/cover-backdrop";
 import { CoverHeader } from "~/components/player/cover-header";
 import { LightStatusBar } from "~/components/player/light-status-bar";
@@ -34,10 +35,10 @@ export function LyricsPage(): ReactElement {
 			<TrackBackdrop track={track} />
 			<View style={styles.scrim} />
 			<TrackLyrics key={track.id} track={track} />
-			<View style={styles.controls}>
+			<BottomControls style={styles.controls}>
 				<SeekBar />
 				<TransportControls isCompact />
-			</View>
+			</BottomControls>
 		</View>
 	);
 }

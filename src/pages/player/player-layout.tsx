@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { BottomControls } from "~/components/player/bottom-controls";
 import { CoverHeader } from "~/components/player/cover-header";
 import { NowPlayingArtwork } from "~/components/player/now-playing-artwork";
 import { SquareSlot } from "~/components/player/square-slot";
@@ -31,7 +32,7 @@ export function PlayerLayout({
 			<CoverHeader caption={caption} closeLabel={t("close")} menuButton={menuButton} />
 			<View style={styles.body(isShortWindow)}>
 				<SquareSlot>{(size) => <NowPlayingArtwork size={size} hasShadow />}</SquareSlot>
-				<View style={styles.controls(isShortWindow)}>{children}</View>
+				<BottomControls style={styles.controls(isShortWindow)}>{children}</BottomControls>
 			</View>
 		</View>
 	);
@@ -43,7 +44,9 @@ const styles = StyleSheet.create((theme) => ({
 		flex: 1,
 		gap: theme.space(isShortWindow ? 1.5 : 2),
 		paddingHorizontal: theme.space(3),
+	}),
+	controls: (isShortWindow: boolean) => ({
+		gap: theme.space(isShortWindow ? 1 : 3),
 		paddingBottom: theme.space(isShortWindow ? 1 : 3),
 	}),
-	controls: (isShortWindow: boolean) => ({ gap: theme.space(isShortWindow ? 1 : 3) }),
 }));

@@ -54,13 +54,12 @@ const styles = StyleSheet.create((theme) => ({
 	},
 	button: {
 		minHeight: TOUCH_TARGET_SIZE,
-		flexShrink: 1,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.space(0.75),
-		paddingHorizontal: theme.space(1.5),
+		paddingHorizontal: theme.space(1.25),
 		borderRadius: theme.radius.full,
 	},
-	activeButton: { backgroundColor: theme.colors.onCoverTonal },
+	activeButton: { flexShrink: 1, backgroundColor: theme.colors.onCoverTonal },
 	label: { flexShrink: 1 },
 }));

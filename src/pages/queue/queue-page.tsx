@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { formatQueueContext } from "~/components/player/format-queue-context";
 import { dismissAndOpen } from "~/components/screen/navigation";
 import { Screen } from "~/components/screen/screen";
+import { useToastClearance } from "~/components/sheets/toast-offset";
 import { EmptyState } from "~/components/states/empty-state";
 import { isQueueShuffled } from "~/core/playback/queue";
 import { Button } from "~/primitives/button";
@@ -21,6 +22,7 @@ export function QueuePage(): ReactElement {
 	const { t } = useTranslation("player");
 	const { playback } = useServices();
 	const queue = useObservable(playback.queue);
+	useToastClearance(0);
 	const entryCount = queue.entryIds.length;
 	if (entryCount === 0) {
 		return (
@@ -66,11 +68,12 @@ export function QueuePage(): ReactElement {
 const styles = StyleSheet.create((theme) => ({
 	summary: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "baseline",
-		gap: theme.space(1.5),
+		columnGap: theme.space(1.5),
 		paddingHorizontal: SCREEN_MARGIN,
 		paddingTop: theme.space(0.5),
 		paddingBottom: theme.space(1.5),
 	},
-	context: { flex: 1 },
+	context: { flexGrow: 1, flexShrink: 1 },
 }));
