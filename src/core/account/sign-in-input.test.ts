@@ -11,6 +11,15 @@ test.each([
 	expect(extractSignInCode(text)).toBe(expectedCode);
 });
 
+test.each([
+	["111111408215", "408215"],
+	["1111114", "4"],
+	["111111 ", "111111"],
+	["11111", "11111"],
+])("after the code 111111, the code in %j is %j", (text, expectedCode) => {
+	expect(extractSignInCode(text, "111111")).toBe(expectedCode);
+});
+
 test("an email address loses its case and surrounding spaces", () => {
 	expect(emailSchema.parse(" Zoë+Music@Example.com ")).toBe("zoë+music@example.com");
 });

@@ -43,7 +43,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps): R
 		}
 	};
 	const changeCode = (text: string): void => {
-		const nextCode = extractSignInCode(text);
+		const nextCode = extractSignInCode(text, code);
 		if (nextCode === code || verification.isPending) {
 			return;
 		}

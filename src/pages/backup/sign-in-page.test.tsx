@@ -1,5 +1,6 @@
 import { BackupFixture, TEST_EMAIL } from "@dev/testing/backup-helpers";
 import { renderApp } from "@dev/testing/render-app";
+import { pressControl } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
@@ -12,14 +13,10 @@ beforeEach(async () => {
 	await fixture.device.launch();
 });
 
-async function pressButton(name: string): Promise<void> {
-	fireEvent.press(await screen.findByRole("button", { name }));
-}
-
 async function submitEmail(email = TEST_EMAIL): Promise<void> {
 	renderApp(fixture.services, "/backup");
 	fireEvent.changeText(await screen.findByLabelText("Email"), email);
-	await pressButton("Send code");
+	await pressControl("Send code");
 }
 
 test("a pasted code signs a subscriber in without a further press", async () => {
@@ -49,16 +46,29 @@ test("an invalid address is explained and not sent", async () => {
 	expect(fixture.listRequests("POST /auth/request-code")).toEqual([]);
 });
 
-test("an incorrect code is explained, and a new one can be sent after the countdown", async () => {
+async function submitIncorrectCode(): Promise<void> {
 	await submitEmail();
 	const codeField = await screen.findByLabelText("Code");
 	fixture.account.code = "111111";
 	fireEvent.changeText(codeField, "222222");
-	expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+	await screen.findByText(/That code is wrong/);
+}
+
+test("a code pasted after an incorrect one replaces it", async () => {
+	await submitIncorrectCode();
+
+	fireEvent.changeText(screen.getByLabelText("Code"), "222222111111");
+
+	expect(await screen.findByText(/Active until/)).toBeOnTheScreen();
+	expect(await screen.findByText("No backup yet")).toBeOnTheScreen();
+});
+
+test("a new code can be sent after the countdown", async () => {
+	await submitIncorrectCode();
 	expect(screen.getByText(/Send a new code in 0:/)).toBeOnTheScreen();
 
 	act(() => fixture.device.clock.advance(30_000));
-	await pressButton("Send a new code");
+	await pressControl("Send a new code");
 
 	expect(await screen.findByText("We sent a new code")).toBeOnTheScreen();
 	expect(screen.getByLabelText("Code")).toHaveDisplayValue("");
@@ -71,7 +81,7 @@ test("offline, the address stays and Retry sends it", async () => {
 	expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
 
 	act(() => fixture.device.networkMonitor.networkType.set("wifi"));
-	await pressButton("Retry");
+	await pressControl("Retry");
 
 	expect(await screen.findByText("Check your email")).toBeOnTheScreen();
 });
