@@ -161,7 +161,9 @@ test("the production Paywall says that purchases are unavailable, and finds a gr
 	await openBackup("Not subscribed");
 
 	await pressButton("Back up now");
-	expect(await screen.findByText("Purchases are not available in this build.")).toBeOnTheScreen();
+	expect(
+		await screen.findByText("This version of Tunebrook can't make purchases."),
+	).toBeOnTheScreen();
 	expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
 	fixture.account.subscriptionExpiresAt = Date.now() + DAY_MS;
 	await pressButton("Check my subscription");

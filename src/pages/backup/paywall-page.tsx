@@ -7,12 +7,12 @@ import { StyleSheet } from "react-native-unistyles";
 import { Banner } from "~/components/banner";
 import { Card } from "~/components/card";
 import { ScrollScreen } from "~/components/screen/screen";
-import { Button } from "~/primitives/button";
-import { Icon } from "~/primitives/icon";
-import { Text } from "~/primitives/text";
+import { SettingRow } from "~/components/setting-row";
+import { Button, type ButtonProps } from "~/primitives/button";
 import { showToast } from "~/primitives/toast";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
+import { useIsShortWindow } from "~/theme/use-is-short-window";
 import { FailureBanner } from "./failure-banner";
 import { PageIntro } from "./page-intro";
 import { ReturnToBackup } from "./return-to-backup";
@@ -28,6 +28,7 @@ type BillingAction = "purchase" | "restorePurchase";
 export function PaywallPage(): ReactElement {
 	const { t } = useTranslation("backup");
 	const { account, subscription } = useServices();
+	const isShortWindow = useIsShortWindow();
 	const isSignedOut = useObservable(account.email) === null;
 	const isSubscribed = useObservable(subscription.entitlement)?.active === true;
 	const { mutate, isPending, variables, error } = useMutation({
@@ -40,7 +41,7 @@ export function PaywallPage(): ReactElement {
 			}
 		},
 	});
-	const getButtonProps = (action: BillingAction) => ({
+	const getButtonProps = (action: BillingAction): Omit<ButtonProps, "label"> => ({
 		isLoading: isPending && variables === action,
 		isDisabled: isPending && variables !== action,
 		onPress: () => mutate(action),
@@ -49,12 +50,14 @@ export function PaywallPage(): ReactElement {
 		<ScrollScreen title={t("title")} header="close">
 			{(isSignedOut || isSubscribed) && <ReturnToBackup />}
 			<PageIntro icon={Crown1} title={t("paywall.title")} message={t("paywall.message")} />
-			<Card isPadded>
+			<Card>
 				{BENEFITS.map(({ name, icon }) => (
-					<View key={name} style={styles.benefit}>
-						<Icon icon={icon} size={22} color="accent" />
-						<Text style={styles.benefitText}>{t(`paywall.${name}`)}</Text>
-					</View>
+					<SettingRow
+						key={name}
+						icon={icon}
+						title={t(`paywall.benefits.${name}.title`)}
+						subtitle={isShortWindow ? undefined : t(`paywall.benefits.${name}.detail`)}
+					/>
 				))}
 			</Card>
 			<FailureBanner error={error} onRetry={() => variables && mutate(variables)} />
@@ -79,7 +82,5 @@ export function PaywallPage(): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	benefit: { flexDirection: "row", alignItems: "center", gap: theme.space(1.5) },
-	benefitText: { flex: 1 },
 	buttons: { gap: theme.space(0.5) },
 }));

@@ -3,7 +3,6 @@ import { openSheet } from "~/components/sheets/sheet-stack";
 import type { BackupMeta } from "~/core/backup/backup-api";
 import { i18n } from "~/i18n";
 import { Button } from "~/primitives/button";
-import { formatBytes } from "~/state/format";
 import { formatBackupTime } from "./format-backup-time";
 
 interface ReplaceChoices {
@@ -13,10 +12,7 @@ interface ReplaceChoices {
 
 export function showReplaceBackupSheet(meta: BackupMeta, choices: ReplaceChoices): void {
 	const t = i18n.getFixedT(null, "backup");
-	const message = t("replace.message", {
-		date: formatBackupTime(meta.lastBackupAt),
-		size: formatBytes(meta.sizeBytes),
-	});
+	const message = t("replace.message", { date: formatBackupTime(meta.lastBackupAt) });
 	openSheet(t("replace.title"), (close) => {
 		const closeAndRun = (action: () => void) => (): void => {
 			close();

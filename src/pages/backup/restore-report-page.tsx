@@ -1,16 +1,14 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
+import { CoverImage } from "~/components/cover/cover";
 import { Screen } from "~/components/screen/screen";
+import { StaticRow } from "~/components/static-row";
 import type { BackupTrack } from "~/core/backup/backup-document";
-import { Text } from "~/primitives/text";
 import { formatArtist, joinDetails } from "~/state/format";
 import { useListPadding } from "~/state/layout";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
-import { SCREEN_MARGIN } from "~/theme/themes";
 import { RestoreSummary } from "./restore-summary";
 import { ReturnToBackup } from "./return-to-backup";
 
@@ -37,17 +35,10 @@ export function RestoreReportPage(): ReactElement {
 
 function UnmatchedTrackRow({ track }: { track: BackupTrack }): ReactElement {
 	return (
-		<View accessible style={styles.row}>
-			<Text variant="rowTitle" numberOfLines={2}>
-				{track.title}
-			</Text>
-			<Text variant="secondary" numberOfLines={1}>
-				{joinDetails(formatArtist(track.artist || null), track.album)}
-			</Text>
-		</View>
+		<StaticRow
+			title={track.title}
+			subtitle={joinDetails(formatArtist(track.artist || null), track.album)}
+			leading={<CoverImage uri={null} fallbackKey={track.album || track.title} />}
+		/>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	row: { gap: 2, paddingHorizontal: SCREEN_MARGIN, paddingVertical: theme.space(1) },
-}));

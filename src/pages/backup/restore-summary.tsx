@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { Cloud, Driver2, Mobile, SearchStatus, TickCircle, Warning2 } from "iconsax-react-nativejs";
+import { SearchStatus, TickCircle, Warning2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -9,6 +9,7 @@ import { Card } from "~/components/card";
 import { goBack } from "~/components/screen/navigation";
 import { SectionHeader } from "~/components/section-header";
 import { SettingRow } from "~/components/setting-row";
+import { SOURCE_ICONS } from "~/components/sources/source-icons";
 import {
 	isRestoreComplete,
 	type RestoreReport,
@@ -18,20 +19,14 @@ import { LOCAL_SOURCE_ID, SERVER_PROVIDERS } from "~/core/models/source";
 import { Button } from "~/primitives/button";
 import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
-import { formatCount, joinDetails } from "~/state/format";
+import { joinDetails } from "~/state/format";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
 import { useObservable } from "~/state/use-observable";
 import { SCREEN_MARGIN } from "~/theme/themes";
 import { describeBackupError } from "./describe-backup-error";
 import { PageIntro } from "./page-intro";
-
-const COUNTED_KINDS = [
-	{ name: "playlists", field: "playlistCount" },
-	{ name: "favorites", field: "favoriteCount" },
-	{ name: "stations", field: "stationCount" },
-	{ name: "covers", field: "coverCount" },
-] as const;
+import { RestoredCounts } from "./restored-counts";
 
 export function RestoreSummary({ report }: { report: RestoreReport }): ReactElement {
 	const { t } = useTranslation(["backup", "common"]);
@@ -44,16 +39,7 @@ export function RestoreSummary({ report }: { report: RestoreReport }): ReactElem
 				title={t(`report.${outcome}`)}
 				message={t(`report.${outcome}Message`)}
 			/>
-			<Card style={styles.counts}>
-				{COUNTED_KINDS.map(({ name, field }) => (
-					<View key={name} accessible style={styles.count}>
-						<Text variant="section" isTabular>
-							{formatCount(report[field])}
-						</Text>
-						<Text variant="secondary">{t(`report.${name}`, { count: report[field] })}</Text>
-					</View>
-				))}
-			</Card>
+			<RestoredCounts report={report} />
 			{isComplete ? (
 				<Button label={t("common:actions.done")} onPress={goBack} />
 			) : (
@@ -114,13 +100,14 @@ function UnmatchedSourceRow({ source }: { source: UnmatchedSource }): ReactEleme
 	);
 	const isLocal = source.id === LOCAL_SOURCE_ID;
 	const serverProvider = SERVER_PROVIDERS.find((provider) => provider === source.provider);
-	const remoteIcon = serverProvider ? Driver2 : Cloud;
+	const providerName = serverProvider && t(`sources:providers.${serverProvider}`);
+	const remoteKind = serverProvider ? "server" : "cloud";
 	return (
 		<SettingRow
-			icon={isLocal ? Mobile : remoteIcon}
+			icon={SOURCE_ICONS[isLocal ? "local" : remoteKind]}
 			title={isLocal ? t("common:thisPhone") : source.displayName}
 			subtitle={joinDetails(
-				serverProvider && t(`sources:providers.${serverProvider}`),
+				providerName && !source.displayName.includes(providerName) && providerName,
 				t("common:songCount", { count: source.trackCount }),
 				t(isConnected ? "report.connected" : "report.notConnected"),
 			)}
@@ -134,12 +121,5 @@ const styles = StyleSheet.create((theme) => ({
 		paddingHorizontal: SCREEN_MARGIN,
 		paddingVertical: theme.space(1),
 	},
-	counts: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		paddingHorizontal: theme.space(1),
-		paddingVertical: theme.space(1),
-	},
-	count: { flexGrow: 1, alignItems: "center", padding: theme.space(0.5) },
 	suggestion: { paddingHorizontal: theme.space(2), paddingVertical: theme.space(1) },
 }));

@@ -1,18 +1,15 @@
 import { MinusCirlce, TickCircle, Warning2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { Cover } from "~/components/cover/cover";
 import { ListRowSkeleton } from "~/components/list-row";
+import { StaticRow } from "~/components/static-row";
 import type { TrackResult } from "~/core/enrichment/enrich-track";
 import { i18n } from "~/i18n";
 import { Icon } from "~/primitives/icon";
 import { Spinner } from "~/primitives/spinner";
-import { Text } from "~/primitives/text";
 import { formatArtist } from "~/state/format";
 import { useBatchedTrack } from "~/state/use-batched-track";
-import { SCREEN_MARGIN } from "~/theme/themes";
 
 const OUTCOME_ICONS = {
 	updated: { icon: TickCircle, color: "accent", isFilled: true },
@@ -51,33 +48,14 @@ export function ResultRow({ trackId, result, isCurrent = false }: ResultRowProps
 	const title = track?.title ?? t("batch.removedSong");
 	const pendingText = isCurrent ? t("batch.lookingUp") : formatArtist(track?.artist ?? null);
 	return (
-		<View accessible style={styles.row}>
-			<Cover coverRef={track?.coverRef ?? null} fallbackKey={track?.albumKey ?? title} />
-			<View style={styles.texts}>
-				<Text variant="rowTitle" numberOfLines={1}>
-					{title}
-				</Text>
-				<Text
-					variant="secondary"
-					color={result?.outcome === "failed" ? "error" : undefined}
-					numberOfLines={3}
-				>
-					{result ? describeResult(result) : pendingText}
-				</Text>
-			</View>
-			{result && <Icon {...OUTCOME_ICONS[result.outcome]} size={22} />}
-			{isCurrent && <Spinner />}
-		</View>
+		<StaticRow
+			title={title}
+			subtitle={result ? describeResult(result) : pendingText}
+			subtitleColor={result?.outcome === "failed" ? "error" : undefined}
+			leading={<Cover coverRef={track?.coverRef ?? null} fallbackKey={track?.albumKey ?? title} />}
+			trailing={
+				result ? <Icon {...OUTCOME_ICONS[result.outcome]} size={22} /> : isCurrent && <Spinner />
+			}
+		/>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: theme.space(1.5),
-		paddingHorizontal: SCREEN_MARGIN,
-		paddingVertical: 7,
-	},
-	texts: { flex: 1, gap: 2 },
-}));
