@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { resolve } from "node:path";
 import type { AppDriver } from "./support/app-driver";
-import { BackupDriver, createPlaylist, reinstallApp } from "./support/backup-driver";
+import { BackupDriver, createPlaylist } from "./support/backup-driver";
 import { expect, test } from "./support/server-fixtures";
 
 const COVER_PATH = resolve(__dirname, "../assets/icon.png");
@@ -42,10 +42,7 @@ test("Acceptance check 10: two playlists return after a reinstall", async ({
 	await backup.signInAndSubscribe(app);
 	await backup.backUp(app);
 
-	await reinstallApp(app);
-	await app.launch("/backup");
-	await app.scanPhone();
-	await backup.signIn(app);
+	await backup.reinstallAndSignIn(app);
 	await app.getButton("Back up now").click();
 	await app.getButton("Restore it first").click();
 	await expect(page.getByText("2 songs weren't found")).toBeVisible();
@@ -106,21 +103,14 @@ test("the server accepts covers, stations and settings, and they return", async 
 	await backup.signInAndSubscribe(app);
 	await backup.backUp(app);
 
-	await reinstallApp(app);
-	await app.launch("/backup");
-	await app.scanPhone();
-	await backup.signIn(app);
+	await backup.reinstallAndSignIn(app);
 	await app.getButton("Restore").click();
 
 	await expect(page.getByText("Everything is back")).toBeVisible();
 	expect(await readUserData()).toEqual(expectedData);
 });
 
-test("after expiry Restore still works, and deleting the account removes the backup", async ({
-	app,
-	page,
-	apiServer,
-}) => {
+test("after expiry Restore still works", async ({ app, page, apiServer }) => {
 	const backup = new BackupDriver(apiServer);
 	await app.launch("/backup");
 	await backup.signInAndSubscribe(app);
@@ -131,7 +121,15 @@ test("after expiry Restore still works, and deleting the account removes the bac
 	await app.getButton("Close").click();
 	await expect(page.getByText(/You can restore until/)).toBeVisible();
 	await app.getButton("Restore").click();
-	await app.getButton("Done").click();
+
+	await expect(page.getByText("Everything is back")).toBeVisible();
+});
+
+test("deleting the account removes the backup", async ({ app, page, apiServer }) => {
+	const backup = new BackupDriver(apiServer);
+	await app.launch("/backup");
+	await backup.signInAndSubscribe(app);
+	await backup.backUp(app);
 
 	await app.getButton("Delete account").click();
 	await app.sheet.getByRole("button", { name: "Delete account" }).click();

@@ -1,4 +1,4 @@
-import { BackupDriver, createPlaylist, reinstallApp } from "../support/backup-driver";
+import { BackupDriver, createPlaylist } from "../support/backup-driver";
 import { test as testWithoutServer } from "../support/fixtures";
 import { expect, test } from "../support/server-fixtures";
 import { captureScreen } from "./capture-screen";
@@ -83,10 +83,7 @@ test("restore", async ({ app, page, apiServer }) => {
 	await backup.signInAndSubscribe(app);
 	await backup.backUp(app);
 
-	await reinstallApp(app);
-	await app.launch("/backup");
-	await app.scanPhone();
-	await backup.signIn(app);
+	await backup.reinstallAndSignIn(app);
 	await app.getButton("Back up now").click();
 	await expect(app.getButton("Replace backup")).toBeVisible();
 	await captureScreen(page, "backup-replace");

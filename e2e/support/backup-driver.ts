@@ -33,6 +33,13 @@ export class BackupDriver {
 		await expect(app.page.getByText("Last backup just now")).toBeVisible();
 	}
 
+	async reinstallAndSignIn(app: AppDriver): Promise<void> {
+		await eraseAppData(app);
+		await app.launch("/backup");
+		await app.scanPhone();
+		await this.signIn(app);
+	}
+
 	async expireSubscription(app: AppDriver, elapsedDays: number): Promise<void> {
 		await app.page.evaluate(async (days) => {
 			const { platform, account } = window.tunebrook.services;
@@ -58,7 +65,7 @@ export function createPlaylist(app: AppDriver, name: string, titles: string[]): 
 }
 
 /** Erases the origin's storage, which holds the database, the settings and the secure store. */
-export async function reinstallApp({ page }: AppDriver): Promise<void> {
+async function eraseAppData({ page }: AppDriver): Promise<void> {
 	const { origin } = new URL(page.url());
 	// The running app holds the database open, so an empty page replaces it first.
 	await page.route("**/uninstalled", (route) => route.fulfill({ contentType: "text/html" }));
