@@ -17,8 +17,6 @@ interface RowContentProps {
 }
 
 interface SettingRowProps extends RowContentProps, Omit<PressableProps, "style" | "children"> {
-	/** The current choice, before the chevron. */
-	value?: string;
 	/** Replaces the chevron of a pressable row; null removes it. It must not be a control. */
 	trailing?: ReactNode;
 }
@@ -29,7 +27,6 @@ export function SettingRow({
 	subtitle,
 	icon,
 	isDestructive = false,
-	value,
 	trailing,
 	...pressableProps
 }: SettingRowProps): ReactElement {
@@ -46,11 +43,6 @@ export function SettingRow({
 				</Text>
 				{typeof subtitle === "string" ? <Text variant="secondary">{subtitle}</Text> : subtitle}
 			</View>
-			{value !== undefined && (
-				<Text variant="callout" color="secondaryText" numberOfLines={2} style={styles.value}>
-					{value}
-				</Text>
-			)}
 			{trailing === undefined ? chevron : trailing}
 		</>
 	);
@@ -107,5 +99,4 @@ const styles = StyleSheet.create((theme) => ({
 		paddingVertical: theme.space(1.25),
 	},
 	texts: { flex: 1, gap: 2 },
-	value: { maxWidth: "45%", textAlign: "right" },
 }));

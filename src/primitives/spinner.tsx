@@ -4,13 +4,8 @@ import { ActivityIndicator } from "react-native";
 import { useUnistyles } from "react-native-unistyles";
 import type { ColorName } from "~/theme/themes";
 
-interface SpinnerProps {
-	color?: ColorName;
-	size?: "small" | "large";
-}
-
-export function Spinner({ color = "accent", size = "small" }: SpinnerProps): ReactElement {
+export function Spinner({ color = "accent" }: { color?: ColorName }): ReactElement {
 	const { t } = useTranslation();
 	const { theme } = useUnistyles();
-	return <ActivityIndicator aria-label={t("loading")} color={theme.colors[color]} size={size} />;
+	return <ActivityIndicator aria-label={t("loading")} color={theme.colors[color]} />;
 }
