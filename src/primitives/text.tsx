@@ -3,7 +3,10 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { StyleSheet } from "react-native-unistyles";
 import type { ColorName, TextVariant } from "~/theme/themes";
 
-export interface TextProps extends NativeTextProps {
+/** At full scale, one word of this size is wider than the screen. Other variants have no limit. */
+const MAX_SCREEN_TITLE_FONT_SCALE = 1.4;
+
+interface TextProps extends NativeTextProps {
 	variant?: TextVariant;
 	/** Defaults to "secondaryText" for the "secondary" variant, else to "text". */
 	color?: ColorName;
@@ -22,6 +25,7 @@ export function Text({
 }: TextProps): ReactElement {
 	return (
 		<NativeText
+			maxFontSizeMultiplier={variant === "screenTitle" ? MAX_SCREEN_TITLE_FONT_SCALE : undefined}
 			{...props}
 			style={[
 				styles.text(variant, color),

@@ -34,13 +34,7 @@ export function ScreenHeader({
 	if (header === "large") {
 		return (
 			<View style={styles.largeHeader}>
-				<Text
-					role="heading"
-					variant="screenTitle"
-					numberOfLines={1}
-					maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
-					style={styles.largeTitle}
-				>
+				<Text role="heading" variant="screenTitle" numberOfLines={1} style={styles.largeTitle}>
 					{title}
 				</Text>
 				{actions}

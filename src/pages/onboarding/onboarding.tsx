@@ -69,7 +69,8 @@ export function Onboarding(): ReactElement {
 	const [isWelcomeDone, setIsWelcomeDone] = useState(false);
 	return (
 		<View style={styles.cover}>
-			<ScrollScreen header="none">
+			{/* The key starts each step at the top. */}
+			<ScrollScreen key={String(isWelcomeDone)} header="none">
 				{isWelcomeDone ? <SourcesStep /> : <WelcomeStep onNext={() => setIsWelcomeDone(true)} />}
 			</ScrollScreen>
 		</View>

@@ -45,7 +45,7 @@ export function AboutPage(): ReactElement {
 			<Card>
 				<SettingRow
 					icon={DocumentText}
-					title={t("licenses.title")}
+					title={t("about.licenses")}
 					onPress={() => router.push("/licenses")}
 				/>
 			</Card>

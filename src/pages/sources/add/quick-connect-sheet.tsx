@@ -64,13 +64,7 @@ function QuickConnect({ address, onFinish }: QuickConnectProps): ReactElement {
 						{code === null ? (
 							<Skeleton width={180} height={40} />
 						) : (
-							<Text
-								selectable
-								variant="screenTitle"
-								maxFontSizeMultiplier={1.4}
-								isTabular
-								style={styles.code}
-							>
+							<Text selectable variant="screenTitle" isTabular style={styles.code}>
 								{code}
 							</Text>
 						)}
