@@ -1,6 +1,7 @@
 import type {
 	AudioEngine,
 	AudioPlayer,
+	AudioPlayerEvent,
 	AudioPlayerListener,
 	AudioSource,
 } from "~/core/platform/audio-engine";
@@ -58,21 +59,28 @@ export class FakeAudioEngine implements AudioEngine {
 
 	/** A call or another app takes the audio output, and the system pauses the player. */
 	interrupt(): void {
-		const player = this.audiblePlayer;
-		player?.pause();
-		player?.emit({ type: "interrupted" });
+		this.audiblePlayer?.pause();
+		this.emitToOpenPlayers({ type: "interrupted" });
+	}
+
+	endInterruption(): void {
+		this.emitToOpenPlayers({ type: "interruptionEnded" });
 	}
 
 	unplugHeadphones(): void {
-		for (const player of this.openPlayers) {
-			player.emit({ type: "becameNoisy" });
-		}
+		this.emitToOpenPlayers({ type: "becameNoisy" });
 	}
 
 	/** Closes every connection without an event, as the end of the process does. */
 	releaseAllPlayers(): void {
 		for (const player of this.openPlayers) {
 			player.release();
+		}
+	}
+
+	private emitToOpenPlayers(event: AudioPlayerEvent): void {
+		for (const player of this.openPlayers) {
+			player.emit(event);
 		}
 	}
 }

@@ -43,11 +43,9 @@ function forwardEvents(player: VideoPlayer, listener: AudioPlayerListener): void
 			listener({ type: "failed" });
 		}
 	});
-	player.addEventListener("onAudioFocusChange", (hasAudioFocus) => {
-		if (!hasAudioFocus) {
-			listener({ type: "interrupted" });
-		}
-	});
+	player.addEventListener("onAudioFocusChange", (hasAudioFocus) =>
+		listener({ type: hasAudioFocus ? "interruptionEnded" : "interrupted" }),
+	);
 	player.addEventListener("onAudioBecomingNoisy", () => listener({ type: "becameNoisy" }));
 	player.addEventListener("onTimedMetadata", (metadata) =>
 		listener({ type: "metadata", metadata: convertMetadata(metadata) }),

@@ -26,8 +26,10 @@ export type AudioPlayerEvent =
 	| { type: "ended" }
 	/** Carries no HTTP status. The player is unusable afterwards. */
 	| { type: "failed" }
-	/** A call or another app took the audio output. */
+	/** A call or another app took the audio output. iOS also sends it to a paused player. */
 	| { type: "interrupted" }
+	/** The system allows playback again. It never follows another app's music. */
+	| { type: "interruptionEnded" }
 	/** Headphones were unplugged. The player does not pause by itself. */
 	| { type: "becameNoisy" }
 	| { type: "metadata"; metadata: StreamMetadata };

@@ -7,6 +7,7 @@ import { createStoredValue } from "../utilities/stored-value";
 import { ActiveMode } from "./active-mode";
 import { AudioOutput } from "./audio-output";
 import { CurrentTrack } from "./current-track";
+import { InterruptionHandler } from "./interruption-handler";
 import { MediaSessionBridge } from "./media-session-bridge";
 import { PlayableTrackFinder } from "./playable-track-finder";
 import { PlaybackController } from "./playback-controller";
@@ -50,13 +51,19 @@ export async function createPlayback(
 		shouldPauseAfterTrack: () => sleepTimer.cancelEndOfTrack(),
 	});
 	const activeMode = new ActiveMode(queueMode);
-	const sleepTimer = new SleepTimer({
+	const sleepTimer: SleepTimer = new SleepTimer({
 		...shared,
 		keyValueStore,
 		status: activeMode.status,
-		pause: () => activeMode.mode.get().pause(),
+		pause: () => playback.pause(),
 	});
-	const playback = new PlaybackController({ ...shared, activeMode, queueMode, sleepTimer });
+	const playback = new PlaybackController({
+		...shared,
+		activeMode,
+		queueMode,
+		sleepTimer,
+		interruptionHandler: new InterruptionHandler({ output, activeMode, sleepTimer }),
+	});
 	new MediaSessionBridge({ ...shared, mediaSession, playback }).start();
 	const samples = new SamplesService({
 		...shared,

@@ -2,6 +2,7 @@ import type { PlaybackStatus } from "../platform/media-session";
 import type { ObservableValue, ReadonlyValue } from "../utilities/observable-value";
 import type { ActiveMode } from "./active-mode";
 import type { AudioOutput } from "./audio-output";
+import type { InterruptionHandler } from "./interruption-handler";
 import type { NowPlaying, PlaybackMode, PlaybackNotice } from "./playback-mode";
 import {
 	getCurrentEntryId,
@@ -31,6 +32,7 @@ export interface PlaybackControllerDependencies {
 	notice: ReadonlyValue<PlaybackNotice | null>;
 	output: AudioOutput;
 	sleepTimer: SleepTimer;
+	interruptionHandler: InterruptionHandler;
 }
 
 /** The commands and the state of playback, for screens, lock screen, car, widgets and voice. */
@@ -61,7 +63,7 @@ export class PlaybackController {
 		this.notice = dependencies.notice;
 		this.sleepTimer = dependencies.sleepTimer;
 		this.output = dependencies.output;
-		this.output.events.on("interrupted", () => this.pause());
+		this.output.events.on("becameNoisy", () => this.pause());
 	}
 
 	play(): void {
@@ -69,6 +71,7 @@ export class PlaybackController {
 	}
 
 	pause(): void {
+		this.dependencies.interruptionHandler.cancelResume();
 		this.mode.get().pause();
 	}
 

@@ -45,11 +45,11 @@ export class SleepTimer {
 			// A timer that expired during a pause must not stop playback that starts later.
 			const wasOrIsPaused = previousStatus === "paused" || nextStatus === "paused";
 			previousStatus = nextStatus;
-			if (wasOrIsPaused && this.getOverdueMs() >= 0) {
+			if (wasOrIsPaused && this.hasExpired()) {
 				this.cancel();
 			}
 		});
-		this.setState(this.getOverdueMs() >= 0 ? null : this.state.get());
+		this.setState(this.hasExpired() ? null : this.state.get());
 	}
 
 	start(minutes: number): void {
@@ -67,6 +67,11 @@ export class SleepTimer {
 
 	cancel(): void {
 		this.setState(null);
+	}
+
+	/** True from the start of a duration timer's fade. */
+	hasExpired(): boolean {
+		return this.getOverdueMs() >= 0;
 	}
 
 	/** Cancels an end-of-track timer, and returns whether one was set. */
