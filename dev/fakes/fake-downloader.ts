@@ -1,5 +1,5 @@
 import { getPartialPath } from "~/core/downloads/transfer-task";
-import type { NetworkMonitor } from "~/core/platform/device";
+import type { NetworkMonitor, NetworkType } from "~/core/platform/device";
 import type {
 	Downloader,
 	ExistingTask,
@@ -27,6 +27,7 @@ interface FakeTask extends ExistingTask {
 	controller: AbortController;
 	chunks: Uint8Array[];
 	completion: Promise<void>;
+	isWaitingForNetwork: boolean;
 }
 
 class TaskError extends Error implements TaskFailure {
@@ -66,6 +67,8 @@ export class FakeDownloader implements Downloader {
 	writableBytes = Number.POSITIVE_INFINITY;
 	/** Whether running tasks go on after a kill, as on iOS, or wait to be resumed, as on Android. */
 	killBehavior: "continue" | "pause" = "continue";
+	/** Whether a task that loses its network waits for it, or fails, as it can on Android. */
+	networkLossBehavior: "wait" | "fail" = "wait";
 	private readonly tasksById = new Map<string, FakeTask>();
 
 	constructor(
@@ -74,7 +77,9 @@ export class FakeDownloader implements Downloader {
 			networkMonitor: NetworkMonitor;
 			sendRequest: SendRawRequest;
 		},
-	) {}
+	) {
+		dependencies.networkMonitor.subscribe((networkType) => this.handleNetworkChange(networkType));
+	}
 
 	get taskCount(): number {
 		return this.tasksById.size;
@@ -91,6 +96,7 @@ export class FakeDownloader implements Downloader {
 			controller: new AbortController(),
 			chunks: [],
 			completion: Promise.resolve(),
+			isWaitingForNetwork: false,
 		};
 		this.tasksById.set(task.id, task);
 		task.completion = this.runTask(task);
@@ -115,9 +121,7 @@ export class FakeDownloader implements Downloader {
 		const task = this.tasksById.get(id);
 		if (task?.state === "paused") {
 			task.state = "running";
-			task.controller = new AbortController();
-			const { signal } = task.controller;
-			task.completion = task.completion.then(() => this.runTask(task, signal));
+			this.continueTask(task);
 		}
 	}
 
@@ -166,6 +170,25 @@ export class FakeDownloader implements Downloader {
 			task.state = "paused";
 			task.controller.abort();
 		}
+	}
+
+	private handleNetworkChange(networkType: NetworkType): void {
+		for (const task of this.tasksById.values()) {
+			const canTransfer = this.canUseNetwork(task, networkType);
+			if (!canTransfer && this.networkLossBehavior === "wait") {
+				task.isWaitingForNetwork = true;
+				task.controller.abort();
+			} else if (canTransfer && task.isWaitingForNetwork && task.state === "running") {
+				this.continueTask(task);
+			}
+		}
+	}
+
+	private continueTask(task: FakeTask): void {
+		task.isWaitingForNetwork = false;
+		task.controller = new AbortController();
+		const { signal } = task.controller;
+		task.completion = task.completion.then(() => this.runTask(task, signal));
 	}
 
 	private async runTask(task: FakeTask, signal = task.controller.signal): Promise<void> {
@@ -221,11 +244,14 @@ export class FakeDownloader implements Downloader {
 		}
 	}
 
-	private async checkNetwork({ request }: FakeTask): Promise<void> {
-		const networkType = await this.dependencies.networkMonitor.getNetworkType();
-		const canUseCellular = this.hasCellularAccess && request.isAllowedOverMetered;
-		if (networkType === "none" || (networkType === "cellular" && !canUseCellular)) {
-			throw new TaskError(-1009, `No network is allowed for ${request.url}.`);
+	private async checkNetwork(task: FakeTask): Promise<void> {
+		if (!this.canUseNetwork(task, await this.dependencies.networkMonitor.getNetworkType())) {
+			throw new TaskError(-1009, `No network is allowed for ${task.request.url}.`);
 		}
+	}
+
+	private canUseNetwork({ request }: FakeTask, networkType: NetworkType): boolean {
+		const canUseCellular = this.hasCellularAccess && request.isAllowedOverMetered;
+		return networkType === "wifi" || (networkType === "cellular" && canUseCellular);
 	}
 }

@@ -97,6 +97,21 @@ export function interceptTransfers(device: TestDevice, handler: RequestHandler):
 		isTransferRequest(request) ? handler(request, response, next) : next();
 }
 
+/** Starts the song's download, and resolves when its transfer stalls after `byteCount` bytes. */
+export async function startStalledDownload(
+	device: TestDevice,
+	song: RemoteSong,
+	byteCount: number,
+): Promise<void> {
+	interceptTransfers(device, (_request, response) => {
+		device.server.interceptor = null;
+		response.set("Content-Length", String(song.file.bytes.length));
+		response.write(song.file.bytes.subarray(0, byteCount));
+	});
+	await device.services.downloads.enqueue([song.id]);
+	await waitUntil(() => device.services.downloads.progress.get().get(song.id));
+}
+
 export interface HeldTransfers {
 	/** Resolves when `transferCount` transfers have reached the server. */
 	waitForCount(transferCount: number): Promise<void>;

@@ -1,10 +1,13 @@
 import {
 	downloadTracks,
+	findFailureCause,
 	getDownloadStates,
 	holdTransfers,
+	isTransferRequest,
 	launchWithRemoteSongs,
 	listAudioPaths,
 	readDownload,
+	startStalledDownload,
 	waitUntilDownloadsEnd,
 } from "@dev/testing/download-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
@@ -54,30 +57,94 @@ test("with Wi-Fi-only, the system keeps a task off mobile data while the app is 
 	expect(device.downloader.startedRequests).toMatchObject([{ isAllowedOverMetered: false }]);
 });
 
+test.each(["cellular", "none"] as const)(
+	"a transfer waits on network type %s, and continues from its partial data on Wi-Fi",
+	async (networkType) => {
+		const device = getDevice();
+		const [song] = await launchWithRemoteSongs(device, ["A"]);
+		await startStalledDownload(device, song, 5000);
+
+		device.networkMonitor.networkType.set(networkType);
+		await device.services.downloads.enqueue([]);
+		device.networkMonitor.networkType.set("wifi");
+		await waitUntilDownloadsEnd(device.services);
+
+		expect(device.server.requests.map(({ headers }) => headers.range)).toContain("bytes=5000-");
+		expect(device.downloader.startedRequests).toHaveLength(1);
+		expect(await readDownload(device, song.id)).toEqual(song.file.bytes);
+	},
+);
+
 test.each([
 	["cellular", "wifiRequired"],
 	["none", "offline"],
 ] as const)(
-	"a change to network type %s stops a running transfer, which finishes by itself on Wi-Fi",
+	"a transfer that fails on network type %s is queued, and starts again on Wi-Fi",
 	async (networkType, expectedReason) => {
 		const device = getDevice();
 		const [song] = await launchWithRemoteSongs(device, ["A"]);
+		device.downloader.networkLossBehavior = "fail";
 		const transfers = holdTransfers(device);
 		await device.services.downloads.enqueue([song.id]);
 		await transfers.waitForCount(1);
 
 		device.networkMonitor.networkType.set(networkType);
-		expect(device.downloader.taskCount).toBe(0);
+		transfers.release();
 		await waitUntilQueued(song.id);
+		expect(device.downloader.startedRequests).toHaveLength(1);
 		expect(device.services.downloads.waitReason.get()).toBe(expectedReason);
 
-		transfers.release();
 		device.networkMonitor.networkType.set("wifi");
 		await waitUntilDownloadsEnd(device.services);
 		expect(await readDownload(device, song.id)).toEqual(song.file.bytes);
 		expect(await listAudioPaths(device)).toHaveLength(1);
 	},
 );
+
+test("a waiting transfer fails when the next network does not reach its source", async () => {
+	const device = getDevice();
+	const [song] = await launchWithRemoteSongs(device, ["A"]);
+	await startStalledDownload(device, song, 5000);
+	device.networkMonitor.networkType.set("none");
+	device.clock.skipDelays();
+	// An iOS task for an unreachable host waits without an error.
+	device.server.interceptor = (request, response) => {
+		if (!isTransferRequest(request)) {
+			response.sendStatus(502);
+		}
+	};
+
+	device.networkMonitor.networkType.set("wifi");
+	await waitUntilDownloadsEnd(device.services);
+
+	expect(await findFailureCause(device.services.downloads, song.id)).toBe("unreachable");
+	expect(device.downloader.taskCount).toBe(0);
+});
+
+test("a waiting transfer stays off mobile data when playback copies another track over it", async () => {
+	const device = getDevice();
+	const [a, b] = await launchWithRemoteSongs(device, ["A", "B"]);
+	await startStalledDownload(device, a, 5000);
+	device.networkMonitor.networkType.set("cellular");
+
+	await device.services.streamCache.fetch(b.track);
+
+	await waitUntilQueued(a.id);
+	expect(device.downloader.startedRequests).toHaveLength(2);
+});
+
+test("a re-attached transfer stops on mobile data, which iOS allows after a launch", async () => {
+	const device = getDevice();
+	const [song] = await launchWithRemoteSongs(device, ["A"]);
+	await startStalledDownload(device, song, 5000);
+	await device.relaunch();
+	await device.services.downloads.enqueue([]);
+
+	device.networkMonitor.networkType.set("cellular");
+
+	await waitUntilQueued(song.id);
+	expect(device.downloader.taskCount).toBe(0);
+});
 
 test("turning Wi-Fi-only on stops a transfer on mobile data", async () => {
 	const device = getDevice();

@@ -2,9 +2,10 @@ import pLimit from "p-limit";
 import type { Track } from "../models/track";
 import { hasSourceErrorCode } from "../sources/source-error";
 import { runInBackground } from "../utilities/async";
-import { ObservableValue, type ReadonlyValue } from "../utilities/observable-value";
+import type { ReadonlyValue } from "../utilities/observable-value";
 import type { DownloadDependencies } from "./dependencies";
 import type { DownloadFiles } from "./download-files";
+import type { DownloadJob, DownloadJobs } from "./download-jobs";
 import type { DownloadRepository } from "./download-repository";
 import type { WaitReason } from "./network-policy";
 import { type RecoveredTransfer, runDownload } from "./run-download";
@@ -16,19 +17,13 @@ export const MAX_CONCURRENT_DOWNLOADS = 3;
 export interface DownloadQueueDependencies extends DownloadDependencies {
 	repository: DownloadRepository;
 	files: DownloadFiles;
+	jobs: DownloadJobs;
 	transfers: TransferService;
 	waitReason: ReadonlyValue<WaitReason | null>;
 }
 
-interface Job {
-	controller: AbortController;
-	isRecovered: boolean;
-}
-
 /** Runs one job for each track that is `downloading`, and starts `queued` tracks as slots free up. */
 export class DownloadQueue {
-	readonly progress = new ObservableValue<ReadonlyMap<number, number>>(new Map());
-	private readonly jobsByTrackId = new Map<number, Job>();
 	private readonly limitUpdates = pLimit(1);
 
 	constructor(private readonly dependencies: DownloadQueueDependencies) {}
@@ -44,11 +39,22 @@ export class DownloadQueue {
 		});
 	}
 
-	/** Takes effect at once, before the update that follows a network change gets its turn. */
-	abortAllJobs(): void {
-		for (const trackId of [...this.jobsByTrackId.keys()]) {
-			this.endJob(trackId);
+	updateInBackground(changeState?: () => Promise<unknown>): void {
+		runInBackground("Updating downloads", this.update(changeState));
+	}
+
+	/** A running task keeps its partial data: the system pauses it, and resumes it with the network. */
+	handleWaitReasonChange(): void {
+		const { jobs, streams, waitReason } = this.dependencies;
+		if (waitReason.get() === null) {
+			// The next network may not reach the source, and a task would wait for it without an error.
+			for (const job of jobs.listJobs()) {
+				streams.verify(job.track).catch(() => this.requeueJob(job));
+			}
+		} else {
+			jobs.endJobs((job) => !job.canWaitForNetwork);
 		}
+		this.updateInBackground();
 	}
 
 	/** Re-attaches the transfers of the previous launch. It runs inside `update`. */
@@ -71,14 +77,10 @@ export class DownloadQueue {
 	}
 
 	private async synchronizeJobs(): Promise<void> {
-		const { repository, library, transfers, waitReason } = this.dependencies;
+		const { repository, library, transfers, jobs, waitReason } = this.dependencies;
 		const startedIds = (await repository.listStartedTasks()).map(({ trackId }) => trackId);
-		for (const trackId of [...this.jobsByTrackId.keys()]) {
-			if (!startedIds.includes(trackId)) {
-				this.endJob(trackId);
-			}
-		}
-		const idsWithoutJob = startedIds.filter((trackId) => !this.jobsByTrackId.has(trackId));
+		jobs.endJobs(({ track }) => !startedIds.includes(track.id));
+		const idsWithoutJob = startedIds.filter((trackId) => !jobs.hasJob(trackId));
 		await repository.applyEvent("suspend", idsWithoutJob);
 
 		const nextIds = await repository.listTrackIds("queued", { limit: this.countFreeSlots() });
@@ -95,53 +97,57 @@ export class DownloadQueue {
 
 	/** The first new task of a launch can set cellular access, which would cancel recovered ones. */
 	private countFreeSlots(): number {
-		const jobs = [...this.jobsByTrackId.values()];
+		const jobs = this.dependencies.jobs.listJobs();
 		const mustWait =
 			this.dependencies.waitReason.get() !== null || jobs.some((job) => job.isRecovered);
 		return mustWait ? 0 : MAX_CONCURRENT_DOWNLOADS - jobs.length;
 	}
 
 	private startJob(track: Track, recovered?: RecoveredTransfer): void {
-		const controller = new AbortController();
-		this.jobsByTrackId.set(track.id, { controller, isRecovered: recovered !== undefined });
-		this.setProgress(track.id, 0);
-		runInBackground("A download", this.runJob(track, controller.signal, recovered));
+		const job = this.dependencies.jobs.addJob(track, recovered !== undefined);
+		runInBackground("A download", this.runJob(job, recovered));
 	}
 
-	private endJob(trackId: number): void {
-		this.jobsByTrackId.get(trackId)?.controller.abort();
-		this.jobsByTrackId.delete(trackId);
-		this.setProgress(trackId, null);
+	private requeueJob(job: DownloadJob): void {
+		this.dependencies.jobs.endJob(job);
+		this.updateInBackground();
 	}
 
-	private async runJob(
-		track: Track,
-		signal: AbortSignal,
-		recovered: RecoveredTransfer | undefined,
-	): Promise<void> {
-		const { repository, files, settings, platform } = this.dependencies;
-		const options: TransferOptions = {
+	private createTransferOptions(job: DownloadJob): TransferOptions {
+		const { repository, jobs, settings, waitReason } = this.dependencies;
+		const { signal } = job.controller;
+		return {
 			quality: settings.get().downloadQuality,
 			isUrgent: false,
 			signal,
 			onTaskCreated: async (task) => {
 				if (!signal.aborted) {
-					await repository.saveTask(track.id, task);
+					await repository.saveTask(job.track.id, task);
 				}
 			},
-			onProgress: (fraction) => {
-				if (!signal.aborted) {
-					this.setProgress(track.id, fraction);
+			onTaskStarted: () => {
+				job.canWaitForNetwork = true;
+			},
+			onAttemptFailed: () => {
+				job.canWaitForNetwork = false;
+				if (waitReason.get() !== null) {
+					this.requeueJob(job);
 				}
 			},
+			onProgress: (fraction) => jobs.setProgress(job, fraction),
 		};
+	}
+
+	private async runJob(job: DownloadJob, recovered: RecoveredTransfer | undefined): Promise<void> {
+		const { files, jobs, platform } = this.dependencies;
+		const { track, controller } = job;
 		const [outcome] = await Promise.allSettled([
-			runDownload(this.dependencies, track, options, recovered),
+			runDownload(this.dependencies, track, this.createTransferOptions(job), recovered),
 		]);
 		const file = outcome.status === "fulfilled" ? outcome.value : null;
 		await this.update(async () => {
 			try {
-				if (signal.aborted) {
+				if (controller.signal.aborted) {
 					return;
 				}
 				if (outcome.status === "rejected") {
@@ -150,9 +156,7 @@ export class DownloadQueue {
 					await files.storeFile(track.id, file).catch((error) => this.recordFailure(track, error));
 				}
 			} finally {
-				if (!signal.aborted) {
-					this.endJob(track.id);
-				}
+				jobs.endJob(job);
 				if (file) {
 					await platform.fileSystem.deleteFile(file.path);
 				}
@@ -171,15 +175,5 @@ export class DownloadQueue {
 			const waitingIds = await repository.listTrackIds("queued", { sourceId });
 			await repository.applyEvent("reject", waitingIds, { failureCause });
 		}
-	}
-
-	private setProgress(trackId: number, fraction: number | null): void {
-		const progress = new Map(this.progress.get());
-		if (fraction === null) {
-			progress.delete(trackId);
-		} else {
-			progress.set(trackId, fraction);
-		}
-		this.progress.set(progress);
 	}
 }

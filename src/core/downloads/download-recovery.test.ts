@@ -9,6 +9,7 @@ import {
 	listAudioPaths,
 	type RemoteSong,
 	readDownload,
+	startStalledDownload,
 	waitUntilDownloadsEnd,
 } from "@dev/testing/download-helpers";
 import { TestDevice } from "@dev/testing/test-device";
@@ -50,13 +51,7 @@ test("a task that the kill paused resumes from its partial data", async () => {
 	const device = getDevice();
 	const [song] = await launchWithRemoteSongs(device, ["A"]);
 	device.downloader.killBehavior = "pause";
-	interceptTransfers(device, (_request, response) => {
-		device.server.interceptor = null;
-		response.set("Content-Length", String(song.file.bytes.length));
-		response.write(song.file.bytes.subarray(0, 5000));
-	});
-	await device.services.downloads.enqueue([song.id]);
-	await waitUntil(() => device.services.downloads.progress.get().get(song.id));
+	await startStalledDownload(device, song, 5000);
 
 	await device.relaunch();
 

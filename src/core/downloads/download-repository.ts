@@ -39,8 +39,8 @@ export class DownloadRepository {
 	constructor(private readonly dependencies: Pick<DownloadDependencies, "database" | "library">) {}
 
 	/**
-	 * The only writer of download_state. Returns the number of tracks that changed. A track of the
-	 * phone's source is never enqueued.
+	 * The only writer of download_state, apart from a rescan's merge. Returns the number of tracks
+	 * that changed. A track of the phone's source is never enqueued.
 	 */
 	async applyEvent(
 		event: DownloadEvent,

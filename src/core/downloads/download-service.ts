@@ -1,10 +1,10 @@
 import { attachTracks } from "../library/library-rows";
 import type { PageRange } from "../models/sort";
 import type { DownloadState, Track } from "../models/track";
-import { runInBackground } from "../utilities/async";
 import type { ReadonlyValue } from "../utilities/observable-value";
 import type { DownloadDependencies } from "./dependencies";
 import { DownloadFiles } from "./download-files";
+import { DownloadJobs } from "./download-jobs";
 import { DownloadQueue } from "./download-queue";
 import { DownloadRepository, type DownloadRow, type IdFilter } from "./download-repository";
 import type { WaitReason } from "./network-policy";
@@ -37,6 +37,7 @@ export class DownloadService {
 	readonly waitReason: ReadonlyValue<WaitReason | null>;
 	private readonly repository: DownloadRepository;
 	private readonly files: DownloadFiles;
+	private readonly jobs = new DownloadJobs();
 	private readonly queue: DownloadQueue;
 
 	constructor(private readonly dependencies: DownloadServiceDependencies) {
@@ -46,36 +47,33 @@ export class DownloadService {
 			...dependencies,
 			repository: this.repository,
 			files: this.files,
+			jobs: this.jobs,
 		});
-		this.progress = this.queue.progress;
+		this.progress = this.jobs.progress;
 		this.waitReason = dependencies.waitReason;
 	}
 
 	/** Continues the work of the previous launch in the background. */
 	start(): void {
 		const { events, networkType, settings } = this.dependencies;
-		const updateInBackground = (changeState?: () => Promise<unknown>): void =>
-			runInBackground("Updating downloads", this.queue.update(changeState));
-		updateInBackground(() => this.queue.recoverJobs());
-		updateInBackground(() => this.files.reconcile());
-		events.on("tracksRemoved", () => updateInBackground(() => this.files.reconcile()));
-		this.waitReason.subscribe((waitReason) => {
-			if (waitReason !== null) {
-				this.queue.abortAllJobs();
-			}
-			updateInBackground();
-		});
+		const { queue } = this;
+		queue.updateInBackground(() => queue.recoverJobs());
+		queue.updateInBackground(() => this.files.reconcile());
+		events.on("tracksRemoved", () => queue.updateInBackground(() => this.files.reconcile()));
+		this.waitReason.subscribe(() => queue.handleWaitReasonChange());
 		// The system enforces the rule that a task started under, so running tasks start again.
 		subscribeToSetting(settings, "downloadWifiOnly", () => {
-			this.queue.abortAllJobs();
-			updateInBackground();
+			this.jobs.endJobs(() => true);
+			queue.updateInBackground();
 		});
 		// A request can fail before the loss of its network is reported.
 		networkType.subscribe(() =>
-			updateInBackground(() => this.enqueueFailed({ failureCause: "unreachable" })),
+			queue.updateInBackground(() => this.enqueueFailed({ failureCause: "unreachable" })),
 		);
 		events.on("sourceConnected", (sourceId) =>
-			updateInBackground(() => this.enqueueFailed({ sourceId, failureCause: "unauthorized" })),
+			queue.updateInBackground(() =>
+				this.enqueueFailed({ sourceId, failureCause: "unauthorized" }),
+			),
 		);
 	}
 

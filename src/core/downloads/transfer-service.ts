@@ -26,6 +26,9 @@ export interface TransferOptions {
 	signal: AbortSignal;
 	/** Awaited before each attempt's task starts. */
 	onTaskCreated?(task: TransferTask): Promise<void>;
+	onTaskStarted?(): void;
+	/** Aborting `signal` here prevents the next attempt. */
+	onAttemptFailed?(): void;
 	onProgress?(fraction: number): void;
 }
 
@@ -62,6 +65,7 @@ export class TransferService {
 			try {
 				return await this.attemptTransfer(track, options);
 			} catch (error) {
+				options.onAttemptFailed?.();
 				throwIfCancelled(options.signal);
 				const isRetryable = error instanceof TransferError && error.code !== "storageFull";
 				if (!isRetryable || attemptCount === MAX_ATTEMPT_COUNT) {
@@ -123,7 +127,7 @@ export class TransferService {
 		throwIfCancelled(options.signal);
 
 		const isWifiOnly = settings.get().downloadWifiOnly;
-		// On a cellular network with Wi-Fi-only, every transfer that is not urgent has been aborted.
+		// On a cellular network with Wi-Fi-only, this transfer is urgent, and the change ends the others.
 		this.runner.setCellularAccess(!isWifiOnly || networkType.get() === "cellular");
 		const taskRequest = {
 			...target,
@@ -131,6 +135,7 @@ export class TransferService {
 			destinationUri: platform.fileSystem.getUri(getPartialPath(task.id)),
 			isAllowedOverMetered: options.isUrgent || !isWifiOnly,
 		};
+		options.onTaskStarted?.();
 		return this.verifyOrDiscard(track, task, () =>
 			this.runner.startTask(taskRequest, createObserver(track, task, options)),
 		);

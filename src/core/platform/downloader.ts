@@ -32,7 +32,10 @@ export interface ExistingTask {
 	totalBytes: number;
 }
 
-/** Transfers that the system continues while the app is in the background or not running. */
+/**
+ * Transfers that the system continues while the app is in the background or not running. A task that
+ * loses its network waits for it and resumes; on Android it can fail instead.
+ */
 export interface Downloader {
 	/** The task sends `request.headers` to every host that it is redirected to. */
 	startTask(request: TaskRequest, listener: TaskListener): void;
