@@ -29,7 +29,7 @@ test("tag editor", async ({ app, page }) => {
 	await captureScreen(page, "tags-custom-cover");
 
 	await app.getButton("Look up online").click();
-	await expect(page.getByText("Choose the match to fill in")).toBeVisible();
+	await expect(page.getByText("Tap a match to use its tags")).toBeVisible();
 	await captureScreen(page, "tags-lookup");
 	await app.getButton("Cancel").click();
 

@@ -66,6 +66,11 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement {
 					/>
 				))}
 			</ChipRow>
+			{outcomeFilter !== null && indexes.length === 0 && (
+				<Text color="secondaryText" isCentered style={styles.emptyFilter}>
+					{t(`batch.emptyFilters.${outcomeFilter}`)}
+				</Text>
+			)}
 		</>
 	);
 	const renderRow = (index: number): ReactElement | null => {
@@ -93,4 +98,5 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement {
 const styles = StyleSheet.create((theme) => ({
 	summary: { flexDirection: "row", alignItems: "center", gap: theme.space(1.5) },
 	name: { flex: 1 },
+	emptyFilter: { padding: theme.space(4) },
 }));

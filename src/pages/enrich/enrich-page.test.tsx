@@ -49,6 +49,15 @@ it("filters the results by outcome", async () => {
 	expect(screen.getByText("Anchor")).toBeTruthy();
 });
 
+it("says so when no song has the filter's outcome", async () => {
+	await openPlaylistEnrichment();
+	await pressControl("Start");
+	await screen.findByText("2/2");
+	await pressControl("Failed 0", "checkbox");
+
+	expect(await screen.findByText("No songs failed.")).toBeTruthy();
+});
+
 it("replaces existing tags when Overwrite is ticked and confirmed", async () => {
 	await openPlaylistEnrichment();
 	await pressControl(/Overwrite existing tags/, "checkbox");

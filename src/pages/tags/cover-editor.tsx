@@ -14,6 +14,7 @@ import { Text } from "~/primitives/text";
 import { showToast } from "~/primitives/toast";
 import { joinDetails } from "~/state/format";
 import { useServices } from "~/state/services";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import type { EditorSubject } from "./use-editor-subject";
 import type { TagForm } from "./use-tag-editor";
@@ -30,6 +31,7 @@ export function CoverEditor({
 	const { t } = useTranslation(["tags", "common"]);
 	const { platform, covers } = useServices();
 	const isNarrow = useIsNarrowScreen();
+	const isLargeText = useIsLargeText();
 	const [customCoverRef, isCoverForAlbum] = useWatch({
 		control: form.control,
 		name: ["customCoverRef", "isCoverForAlbum"],
@@ -53,14 +55,14 @@ export function CoverEditor({
 	const canApplyToAlbum = customCoverRef !== null || track.hasCustomCover;
 	return (
 		<>
-			<View style={styles.row}>
+			<View style={isLargeText ? styles.column : styles.row}>
 				<Cover
 					coverRef={coverRef}
 					fallbackKey={track.albumKey ?? track.title}
 					size={isNarrow ? NARROW_COVER_SIZE : COVER_SIZE}
 					hasShadow
 				/>
-				<View style={styles.actions}>
+				<View style={isLargeText ? styles.stackedActions : styles.actions}>
 					<Text variant="secondary" numberOfLines={2} style={styles.fileName}>
 						{getFileName(track.path)}
 					</Text>
@@ -101,5 +103,7 @@ export function CoverEditor({
 const styles = StyleSheet.create((theme) => ({
 	row: { flexDirection: "row", alignItems: "center", gap: theme.space(2) },
 	actions: { flex: 1, alignItems: "flex-start" },
+	column: { alignItems: "center", gap: theme.space(2) },
+	stackedActions: { alignItems: "center" },
 	fileName: { marginBottom: theme.space(1) },
 }));

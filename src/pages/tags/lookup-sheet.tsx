@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { SearchStatus } from "iconsax-react-nativejs";
+import { ArrowRight2, SearchStatus } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -15,6 +15,7 @@ import {
 } from "~/core/enrichment/catalog-match";
 import { i18n } from "~/i18n";
 import { Button } from "~/primitives/button";
+import { Icon } from "~/primitives/icon";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { formatDuration, joinDetails } from "~/state/format";
@@ -103,9 +104,7 @@ function MatchRow({ match, onPress }: MatchRowProps): ReactElement {
 				<Text variant="rowTitle" numberOfLines={2}>
 					{match.title}
 				</Text>
-				<Text variant="secondary" numberOfLines={3}>
-					{joinDetails(match.artist, formatMatchDetails(match))}
-				</Text>
+				<Text variant="secondary">{joinDetails(match.artist, formatMatchDetails(match))}</Text>
 				<Text variant="secondary" color="accent" isTabular>
 					{joinDetails(
 						t("lookUp.score", { percent: Math.round(match.score * 100) }),
@@ -113,6 +112,7 @@ function MatchRow({ match, onPress }: MatchRowProps): ReactElement {
 					)}
 				</Text>
 			</View>
+			<Icon icon={ArrowRight2} size={18} color="secondaryText" />
 		</Pressable>
 	);
 }

@@ -3,7 +3,6 @@ import { GlobalSearch, Magicpen, Microphone2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native-unistyles";
 import { Banner, OfflineBanner } from "~/components/banner";
 import { Card } from "~/components/card";
 import { FormScreen, Screen } from "~/components/screen/screen";
@@ -45,10 +44,10 @@ function TagEditorForm(subject: EditorSubject): ReactElement {
 			actions={
 				<Button
 					label={t("common:actions.save")}
+					variant="text"
 					isCompact
 					isLoading={form.formState.isSubmitting}
 					onPress={saveEdit}
-					style={styles.saveButton}
 				/>
 			}
 		>
@@ -73,5 +72,3 @@ function TagEditorForm(subject: EditorSubject): ReactElement {
 		</FormScreen>
 	);
 }
-
-const styles = StyleSheet.create((theme) => ({ saveButton: { marginRight: theme.space(1.5) } }));

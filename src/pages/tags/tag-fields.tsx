@@ -11,6 +11,7 @@ import {
 import { TAG_NAMES, type TagName } from "~/core/tags/tag-names";
 import { i18n } from "~/i18n";
 import { FormTextField } from "~/primitives/text-field";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import type { TagForm } from "./use-tag-editor";
 
 const NUMBER_RANGES = { year: YEAR_RANGE, trackNumber: TRACK_NUMBER_RANGE };
@@ -34,11 +35,13 @@ function describeIssue(name: TagName, issueCode: string): string {
 export function TagFields({ form }: { form: TagForm }): ReactElement {
 	const { t } = useTranslation("tags");
 	const { errors } = useFormState({ control: form.control });
+	const isLargeText = useIsLargeText();
+	const isHalfWidth = (name: TagName): boolean => isNumberTag(name) && !isLargeText;
 	const renderField = (name: TagName): ReactElement => {
 		const nextName = TAG_NAMES[TAG_NAMES.indexOf(name) + 1];
 		const error = errors[name];
 		return (
-			<View key={name} style={isNumberTag(name) ? styles.numberField : undefined}>
+			<View key={name} style={isHalfWidth(name) ? styles.halfWidthField : undefined}>
 				<FormTextField
 					control={form.control}
 					name={name}
@@ -57,13 +60,15 @@ export function TagFields({ form }: { form: TagForm }): ReactElement {
 	};
 	return (
 		<>
-			{TAG_NAMES.filter((name) => !isNumberTag(name)).map(renderField)}
-			<View style={styles.numberRow}>{TAG_NAMES.filter(isNumberTag).map(renderField)}</View>
+			{TAG_NAMES.filter((name) => !isHalfWidth(name)).map(renderField)}
+			{!isLargeText && (
+				<View style={styles.numberRow}>{TAG_NAMES.filter(isHalfWidth).map(renderField)}</View>
+			)}
 		</>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
 	numberRow: { flexDirection: "row", gap: theme.space(1.5) },
-	numberField: { flex: 1 },
+	halfWidthField: { flex: 1 },
 }));
