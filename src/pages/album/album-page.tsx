@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { router, useLocalSearchParams } from "expo-router";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -30,16 +30,12 @@ import { formatCollectionSize, joinDetails } from "~/state/format";
 import { useListPadding } from "~/state/layout";
 import { useServices } from "~/state/services";
 import { createListCollection } from "~/state/track-collection";
-import { useDataQuery } from "~/state/use-data-query";
 import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
+import { useRouteAlbum } from "./use-route-album";
 
 export function AlbumPage(): ReactElement {
-	const { albumKey = "" } = useLocalSearchParams<{ albumKey?: string }>();
 	const services = useServices();
-	const query = useDataQuery(["tracks"], ["albumPage", albumKey], async () => ({
-		album: await services.library.getAlbum(albumKey),
-		tracks: await services.library.listTracks({ kind: "album", albumKey }),
-	}));
+	const query = useRouteAlbum();
 	const album = query.data?.album;
 	const { isTitleHidden, handleScroll } = useCollectionScroll();
 
@@ -52,9 +48,9 @@ export function AlbumPage(): ReactElement {
 			}
 		>
 			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{({ tracks }) =>
-					album ? (
-						<AlbumContent album={album} tracks={tracks} onScroll={handleScroll} />
+				{(data) =>
+					data ? (
+						<AlbumContent album={data.album} tracks={data.tracks} onScroll={handleScroll} />
 					) : (
 						<NotFoundState />
 					)

@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -27,18 +26,14 @@ import { joinDetails } from "~/state/format";
 import { createTrackSource } from "~/state/library";
 import { useServices } from "~/state/services";
 import { createListCollection } from "~/state/track-collection";
-import { useDataQuery } from "~/state/use-data-query";
 import { SCREEN_MARGIN } from "~/theme/themes";
+import { useRouteArtist } from "./use-route-artist";
 
 const ALBUM_TILE_SIZE = 132;
 
 export function ArtistPage(): ReactElement {
-	const { artistKey = "" } = useLocalSearchParams<{ artistKey?: string }>();
 	const services = useServices();
-	const query = useDataQuery(["tracks"], ["artistPage", artistKey], async () => ({
-		artist: await services.library.getArtist(artistKey),
-		albums: await services.library.listArtistAlbums(artistKey),
-	}));
+	const query = useRouteArtist();
 	const artist = query.data?.artist;
 	const { isTitleHidden, handleScroll } = useCollectionScroll();
 
@@ -51,9 +46,9 @@ export function ArtistPage(): ReactElement {
 			}
 		>
 			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{({ albums }) =>
-					artist ? (
-						<ArtistContent artist={artist} albums={albums} onScroll={handleScroll} />
+				{(data) =>
+					data ? (
+						<ArtistContent artist={data.artist} albums={data.albums} onScroll={handleScroll} />
 					) : (
 						<NotFoundState />
 					)
