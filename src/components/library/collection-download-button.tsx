@@ -22,11 +22,11 @@ export function CollectionDownloadButton({
 	const listIds = (isIncluded: (track: Track) => boolean): number[] =>
 		tracks.filter(isIncluded).map((track) => track.id);
 	const pendingIds = listIds(isDownloadPending);
-	const doneIds = listIds((track) => track.downloadState === "done");
+	const doneTracks = tracks.filter((track) => track.downloadState === "done");
 	const missingIds = listIds((track) => !track.isAvailableOffline);
 
 	if (pendingIds.length > 0) {
-		return <DownloadRingButton name={name} trackIds={pendingIds} doneCount={doneIds.length} />;
+		return <DownloadRingButton name={name} trackIds={pendingIds} doneCount={doneTracks.length} />;
 	}
 	if (missingIds.length > 0) {
 		return (
@@ -39,14 +39,14 @@ export function CollectionDownloadButton({
 			/>
 		);
 	}
-	return doneIds.length === 0 ? null : (
+	return doneTracks.length === 0 ? null : (
 		<IconButton
 			icon={ArrowCircleDown}
 			isFilled
 			color="accent"
 			fill="tonal"
 			label={t("menu.deleteDownload")}
-			onPress={() => runAction(() => deleteDownloads(services, name, doneIds))}
+			onPress={() => runAction(() => deleteDownloads(services, name, doneTracks))}
 		/>
 	);
 }

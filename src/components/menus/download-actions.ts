@@ -1,4 +1,5 @@
 import type { Services } from "~/core/create-services";
+import type { Track } from "~/core/models/track";
 import { i18n } from "~/i18n";
 import { showToast } from "~/primitives/toast";
 import { confirmAction } from "../sheets/confirm-sheet";
@@ -14,15 +15,17 @@ export async function startDownloads({ downloads }: Services, trackIds: number[]
 export async function deleteDownloads(
 	{ downloads }: Services,
 	name: string,
-	trackIds: number[],
+	tracks: Track[],
 ): Promise<void> {
+	// A download of the phone's source was kept from a removed source, so it cannot be streamed.
+	const hasKeptDownload = tracks.some((track) => track.sourceKind === "local");
 	const isConfirmed = await confirmAction({
 		title: t("deleteDownloads.title", { name }),
-		message: t("deleteDownloads.message"),
+		message: t(hasKeptDownload ? "deleteDownloads.keptMessage" : "deleteDownloads.message"),
 		confirmLabel: t("menu.deleteDownload"),
 		isDestructive: true,
 	});
 	if (isConfirmed) {
-		await downloads.delete(trackIds);
+		await downloads.delete(tracks.map((track) => track.id));
 	}
 }

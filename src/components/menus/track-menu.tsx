@@ -121,7 +121,7 @@ function createDownloadAction(
 			return {
 				label: t("menu.deleteDownload"),
 				icon: Trash,
-				onPress: () => deleteDownloads(services, track.title, [track.id]),
+				onPress: () => deleteDownloads(services, track.title, [track]),
 			};
 	}
 }

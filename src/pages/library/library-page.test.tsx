@@ -124,6 +124,18 @@ describe("with a phone song and a server song", () => {
 		expect(await screen.findByLabelText("Brackish, Abe, Downloaded")).toBeTruthy();
 	});
 
+	it("warns that deleting a kept download removes its song", async () => {
+		await chooseMenuAction("Brackish", "Download");
+		await screen.findByLabelText("Brackish, Abe, Downloaded");
+		await act(() => services.sources.remove(sourceId, { shouldKeepDownloads: true }));
+		await pressControl("Downloads");
+		await screen.findByRole("heading", { name: "On this phone" });
+
+		await chooseMenuAction("Brackish", "Delete download");
+
+		expect(await screen.findByText(/it leaves your library too/)).toBeTruthy();
+	});
+
 	it("cancels a waiting download from its ring", async () => {
 		act(() => getDevice().networkMonitor.networkType.set("cellular"));
 		await chooseMenuAction("Brackish", "Download");
@@ -157,6 +169,19 @@ describe("with a phone song and a server song", () => {
 		await pressControl("Abe", "link");
 
 		expect(await screen.findByText("1 album • 1 song")).toBeTruthy();
+	});
+
+	it.each([
+		["album", { album: "Deltas" }],
+		["artist", { artist: "Deltas", albumArtist: "Deltas" }],
+	])("keeps showing an %s that a tag edit renames", async (pageName, tags) => {
+		const track = await findSong(services, "Brackish");
+		await chooseMenuAction("Brackish", `Go to ${pageName}`);
+		await screen.findByRole("button", { name: "Shuffle" });
+
+		await act(() => services.library.saveTags(track.id, { ...track, ...tags }));
+
+		expect(await screen.findByRole("heading", { name: "Deltas" })).toBeTruthy();
 	});
 
 	it("ranks Most played by play count", async () => {
