@@ -1,6 +1,7 @@
 import { createFakeFile } from "@dev/testing/audio-fixtures";
 import { scanPhoneFiles } from "@dev/testing/connect-fake-source";
 import { renderApp } from "@dev/testing/render-app";
+import { pressControl, pressTab } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { waitUntil } from "@dev/testing/wait-until";
 import { beforeEach, expect, it } from "@jest/globals";
@@ -47,6 +48,15 @@ it("shows No matches for a query that matches nothing", async () => {
 	await typeQuery("zzz");
 
 	expect(await screen.findByText("No matches")).toBeTruthy();
+});
+
+it("leads from a group without matches to the other results", async () => {
+	await typeQuery("anchor");
+	await pressTab("Artists");
+
+	await pressControl("Show all results");
+
+	expect(await screen.findByText("Anchor")).toBeTruthy();
 });
 
 it("plays the tapped result, not the library's track at its index", async () => {

@@ -85,10 +85,12 @@ function SearchResultList({ query }: { query: string }): ReactElement {
 						listTrackIds: async () => results.tracks.map((track) => track.id),
 					};
 					return rows.length === 0 ? (
-						<EmptyState
-							icon={SearchStatus}
-							title={t("noMatches.title")}
-							message={t("noMatches.message")}
+						<NoMatchesState
+							onShowAll={
+								buildSearchRows(results, "all").length > 0
+									? () => setSelectedGroup("all")
+									: undefined
+							}
 						/>
 					) : (
 						<FlashList
@@ -119,6 +121,19 @@ function SearchResultList({ query }: { query: string }): ReactElement {
 				}}
 			</QueryView>
 		</>
+	);
+}
+
+/** `onShowAll` is set when another group than the selected one has matches. */
+function NoMatchesState({ onShowAll }: { onShowAll?: () => void }): ReactElement {
+	const { t } = useTranslation("search");
+	return (
+		<EmptyState
+			icon={SearchStatus}
+			title={t("noMatches.title")}
+			message={t(onShowAll ? "noMatches.otherGroups" : "noMatches.message")}
+			action={onShowAll && { label: t("noMatches.showAll"), onPress: onShowAll }}
+		/>
 	);
 }
 
