@@ -13,6 +13,7 @@ import { useIsOnline } from "~/state/device";
 import { runAction } from "~/state/run-action";
 import { useServices } from "~/state/services";
 import { SourceStatus } from "../source-status";
+import { useScanDirectories } from "../use-scan-directories";
 
 /** The source's status, the summary of its scan, and Rescan. */
 export function ScanCard({ source }: { source: Source }): ReactElement {
@@ -20,6 +21,7 @@ export function ScanCard({ source }: { source: Source }): ReactElement {
 	const { scanner } = useServices();
 	const isOnline = useIsOnline();
 	const { unsupportedCount, unreadableCount } = source.scanCounts;
+	const hasDirectories = useScanDirectories(source.id).data?.length !== 0;
 	const isScanning = source.status === "scanning";
 	return (
 		<Card isPadded>
@@ -55,7 +57,7 @@ export function ScanCard({ source }: { source: Source }): ReactElement {
 				<Button
 					icon={Refresh}
 					label={t("detail.rescan")}
-					isDisabled={!isOnline && source.kind !== "local"}
+					isDisabled={!hasDirectories || (!isOnline && source.kind !== "local")}
 					onPress={() => runAction(() => scanner.scan(source.id))}
 				/>
 			)}

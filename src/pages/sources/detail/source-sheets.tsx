@@ -45,7 +45,7 @@ export async function showRemoveSheet({ sources }: Services, source: Source): Pr
 			});
 		return (
 			<>
-				<SheetHeader title={title} subtitle={i18n.t("sources:remove.message", { name })} />
+				<SheetHeader title={title} subtitle={i18n.t("sources:remove.message")} />
 				<SheetBody>
 					{count > 0 && (
 						<Button
