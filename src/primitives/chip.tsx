@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
-import { ScrollView, View, type ViewProps } from "react-native";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 import { type ColorName, SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
@@ -50,13 +51,27 @@ export function Chip({
 	);
 }
 
+interface ChipRowProps extends Omit<ViewProps, "style"> {
+	/** Scrolls an overflowing row whenever it changes: 0 to the start, 1 to the end. */
+	scrollFraction?: number;
+}
+
 /** A full-width row that scrolls sideways when its chips overflow. */
-export function ChipRow(props: Omit<ViewProps, "style">): ReactElement {
+export function ChipRow({ scrollFraction = 0, ...props }: ChipRowProps): ReactElement {
+	const scrollRef = useRef<ScrollView>(null);
+	const [contentWidth, setContentWidth] = useState(0);
+	const offset = Math.max(contentWidth - useWindowDimensions().width, 0) * scrollFraction;
+	const isMotionReduced = useReducedMotion();
+	useEffect(() => {
+		scrollRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+	}, [offset, isMotionReduced]);
 	const isNarrow = useIsNarrowScreen();
 	return (
 		<View>
 			<ScrollView
+				ref={scrollRef}
 				horizontal
+				onContentSizeChange={(width) => setContentWidth(width)}
 				showsHorizontalScrollIndicator={false}
 				keyboardShouldPersistTaps="handled"
 			>
@@ -80,7 +95,7 @@ export function TabChips<Tab extends string>({
 	onSelect,
 }: TabChipsProps<Tab>): ReactElement {
 	return (
-		<ChipRow {...TAB_LIST_PROPS}>
+		<ChipRow {...TAB_LIST_PROPS} scrollFraction={tabs.indexOf(selectedTab) / (tabs.length - 1)}>
 			{tabs.map((tab) => (
 				<Chip
 					key={tab}

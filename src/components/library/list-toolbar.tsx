@@ -16,10 +16,10 @@ export function ListToolbar({
 }): ReactElement {
 	return (
 		<View style={styles.toolbar}>
-			<Text variant="secondary" numberOfLines={2} isTabular style={styles.summary}>
+			<Text variant="secondary" isTabular>
 				{summary}
 			</Text>
-			{children}
+			<View style={styles.controls}>{children}</View>
 		</View>
 	);
 }
@@ -52,12 +52,20 @@ const styles = StyleSheet.create((theme) => ({
 	toolbar: {
 		minHeight: 56,
 		flexDirection: "row",
+		flexWrap: "wrap",
+		alignContent: "center",
 		alignItems: "center",
-		gap: theme.space(0.25),
 		paddingLeft: SCREEN_MARGIN,
 		paddingRight: theme.space(1.25),
 	},
-	summary: { flex: 1 },
+	// With large text, the controls wrap under the summary.
+	controls: {
+		flexGrow: 1,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		gap: theme.space(0.25),
+	},
 	button: {
 		minWidth: TOUCH_TARGET_SIZE,
 		minHeight: TOUCH_TARGET_SIZE,

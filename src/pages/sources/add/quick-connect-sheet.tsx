@@ -70,7 +70,9 @@ function QuickConnect({ address, onFinish }: QuickConnectProps): ReactElement {
 						)}
 						<View style={styles.waiting}>
 							<Spinner />
-							<Text variant="secondary">{t("quickConnect.waiting")}</Text>
+							<Text variant="secondary" style={styles.waitingText}>
+								{t("quickConnect.waiting")}
+							</Text>
 						</View>
 					</View>
 				)}
@@ -104,10 +106,12 @@ const styles = StyleSheet.create((theme) => ({
 		alignItems: "center",
 		gap: theme.space(1.5),
 		paddingVertical: theme.space(3),
+		paddingHorizontal: theme.space(1),
 		borderRadius: theme.radius.card,
 		backgroundColor: theme.colors.tonal,
 	},
 	code: { letterSpacing: 8, paddingLeft: 8 },
 	waiting: { flexDirection: "row", alignItems: "center", gap: theme.space(1) },
+	waitingText: { flexShrink: 1 },
 	message: { paddingVertical: theme.space(2) },
 }));

@@ -70,7 +70,11 @@ function Checklist(props: ChecklistProps): ReactElement {
 
 	return (
 		<>
-			<Text variant="secondary" numberOfLines={2} style={styles.caption}>
+			<Text
+				variant="secondary"
+				numberOfLines={isInSubdirectory ? 2 : undefined}
+				style={styles.caption}
+			>
 				{isInSubdirectory ? openChain.map(({ name }) => name).join(" › ") : t("directories.hint")}
 			</Text>
 			<View style={styles.list}>
