@@ -37,6 +37,15 @@ export class PlaylistService {
 		});
 	}
 
+	/** The playlists whose name contains all of `words`, which come from parseSearchWords. */
+	findPlaylists(words: string[]): Promise<Playlist[]> {
+		return queryPlaylists(this.dependencies.database, {
+			condition: "NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(name_key, value) = 0)",
+			order: formatOrder(PLAYLIST_SORT_COLUMNS.title, false),
+			parameters: [JSON.stringify(words)],
+		});
+	}
+
 	async getPlaylist(playlistId: string): Promise<Playlist | null> {
 		const [playlist] = await queryPlaylists(this.dependencies.database, {
 			condition: "playlists.id = ?",

@@ -1,5 +1,4 @@
 import { createSortKey, parseSearchWords } from "../library/search-text";
-import { TITLE_SORT } from "../models/sort";
 import {
 	type CollectionNodeType,
 	createAlbumItem,
@@ -29,18 +28,18 @@ export async function findCandidates(
 	if (words.length === 0) {
 		return [];
 	}
-	const [results, allPlaylists, favoriteStations] = await Promise.all([
+	const [results, matchingPlaylists, favoriteStations] = await Promise.all([
 		search.search(query, { isOfflineOnly: isOffline(dependencies), limit }),
-		playlists.listPlaylists(TITLE_SORT),
+		playlists.findPlaylists(words),
 		radio.listFavorites(),
 	]);
 	const stationsById = new Map(
 		[...favoriteStations, ...radio.listCurated()].map((station) => [station.id, station]),
 	);
-	const filterByName = <Value extends { name: string }>(values: Value[]): Value[] =>
-		values
-			.filter(({ name }) => words.every((word) => createSortKey(name).includes(word)))
-			.slice(0, limit);
+	const matchingStations = [...stationsById.values()].filter(({ name }) => {
+		const nameKey = createSortKey(name);
+		return words.every((word) => nameKey.includes(word));
+	});
 	const createCandidate = (
 		kind: MediaKind,
 		item: BrowseItem,
@@ -48,9 +47,11 @@ export async function findCandidates(
 	): Candidate => ({ kind, item, artist });
 
 	return [
-		...filterByName(allPlaylists).map((playlist) =>
-			createCandidate("playlist", createPlaylistItem(playlist, nodeType, labels)),
-		),
+		...matchingPlaylists
+			.slice(0, limit)
+			.map((playlist) =>
+				createCandidate("playlist", createPlaylistItem(playlist, nodeType, labels)),
+			),
 		...results.artists.map((artist) =>
 			createCandidate("artist", createArtistItem(artist, nodeType, labels)),
 		),
@@ -60,8 +61,8 @@ export async function findCandidates(
 		...results.albums.map((album) =>
 			createCandidate("album", createAlbumItem(album, nodeType, labels), album.albumArtist),
 		),
-		...filterByName([...stationsById.values()]).map((station) =>
-			createCandidate("station", createStationItem(station)),
-		),
+		...matchingStations
+			.slice(0, limit)
+			.map((station) => createCandidate("station", createStationItem(station))),
 	];
 }

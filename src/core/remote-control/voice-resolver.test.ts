@@ -3,7 +3,7 @@ import { createFakeFile } from "@dev/testing/audio-fixtures";
 import { connectRemoteHost } from "@dev/testing/connect-remote-host";
 import { addFiles } from "@dev/testing/playback-helpers";
 import { TestDevice } from "@dev/testing/test-device";
-import { afterAll, beforeAll, expect, test } from "@jest/globals";
+import { afterAll, beforeAll, expect, jest, test } from "@jest/globals";
 import { parseMediaId } from "./media-node";
 import type { VoiceRequest } from "./protocol";
 
@@ -13,6 +13,7 @@ const SONGS = [
 	["Hello Again", "Lionel", "Slow"],
 	["Corazón", "Simon & Garza", "Corazón"],
 	["Shuffle Along", "AC/DC", "Voltage"],
+	["Anthem Song", "Zed", "Last"],
 	["Heart", "The Beetles", "Road Trip"],
 ] as const;
 
@@ -25,7 +26,11 @@ beforeAll(async () => {
 	const files = SONGS.map(([title, artist, album]) =>
 		createFakeFile(`Music/${album}/${title}.mp3`, { artist, album }),
 	);
-	const trackIds = await addFiles(device, "navidrome", await Promise.all(files));
+	// These fill the search's limit for "anthem", and sort before the song that is asked for.
+	const anthems = Array.from({ length: 51 }, (_, index) =>
+		createFakeFile(`Music/Anthems/Anthem ${index}.mp3`, { artist: "Choir", durationMs: 24 }),
+	);
+	const trackIds = await addFiles(device, "navidrome", await Promise.all([...files, ...anthems]));
 	await device.services.playlists.createPlaylist("Road Trip", trackIds);
 });
 afterAll(() => device.dispose());
@@ -51,6 +56,7 @@ test.each([
 	["Lionel hello", "song: Hello Again"],
 	["stand by me", "song: Stand by Me"],
 	["stand by me by Ben King", "song: Stand by Me"],
+	["anthem song", "song: Anthem Song"],
 	["corazon", "song: Corazón"],
 	["the album corazon", "album: Corazón"],
 	["album Corazón by Simon and Garza", "album: Corazón"],
@@ -85,6 +91,15 @@ test.each<[VoiceRequest, string]>([
 	[{ query: "favorites", kind: "playlist" }, "favorites: Favorites"],
 ])("the assistant's fields %j resolve to %s", async (request, expected) => {
 	expect(await describeResolution(request)).toBe(expected);
+});
+
+test("one library search serves every interpretation of a request", async () => {
+	const searches = jest.spyOn(device.services.search, "search");
+	await describeResolution({ query: "play the album Corazón by Simon and Garza" });
+	const searchCount = searches.mock.calls.length;
+	searches.mockRestore();
+
+	expect(searchCount).toBe(1);
 });
 
 test("a very long request is cut before the search", async () => {

@@ -25,6 +25,7 @@ type SearchCache = Map<string, Promise<Candidate[]>>;
 
 interface Match {
 	item: BrowseItem;
+	isShuffled: boolean;
 	score: number;
 }
 
@@ -76,19 +77,39 @@ export class VoiceResolver {
 
 	/** Between equal scores, the earlier interpretation and the earlier candidate win. */
 	private async findBestMatch(interpretations: Interpretation[]): Promise<Match | undefined> {
+		const sharedCandidates = await this.searchSharedKeywords(interpretations);
 		const searches: SearchCache = new Map();
 		const matches: Match[] = [];
 		for (const interpretation of interpretations) {
-			for (const candidate of await this.listCandidates(interpretation, searches)) {
-				const item = interpretation.isShuffled ? shuffleItem(candidate.item) : candidate.item;
-				matches.push({ item, score: this.scoreCandidate(candidate, interpretation) });
+			const candidates = sharedCandidates ?? (await this.listCandidates(interpretation, searches));
+			for (const candidate of candidates) {
+				const score = this.scoreCandidate(candidate, interpretation);
+				matches.push({ item: candidate.item, isShuffled: interpretation.isShuffled, score });
 			}
 			if (matches.some(({ score }) => score >= EXACT_SCORE)) {
 				break;
 			}
 		}
 		const bestScore = Math.max(WORDS_WITH_ARTIST_SCORE, ...matches.map(({ score }) => score));
-		return matches.find(({ score }) => score === bestScore);
+		const match = matches.find(({ score }) => score === bestScore);
+		return match?.isShuffled ? { ...match, item: shuffleItem(match.item) } : match;
+	}
+
+	/**
+	 * A search reads the whole library, and the keywords that all interpretations share find every
+	 * match of each. Returns null when there are no such keywords, or when their results overflow.
+	 */
+	private async searchSharedKeywords(
+		interpretations: Interpretation[],
+	): Promise<Candidate[] | null> {
+		const [firstKeywords = [], ...otherKeywords] = interpretations.map(({ name, artist }) =>
+			this.listKeywords(`${name} ${artist}`),
+		);
+		const query = firstKeywords
+			.filter((word) => otherKeywords.every((keywords) => keywords.includes(word)))
+			.join(" ");
+		const candidates = await findCandidates(this.dependencies, query, SEARCH_OPTIONS);
+		return query !== "" && candidates.length < SEARCH_OPTIONS.limit ? candidates : null;
 	}
 
 	/** Omits the stop words, since "and" can be "&" in a name, unless the results then overflow. */
