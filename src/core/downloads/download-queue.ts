@@ -12,7 +12,7 @@ import { type RecoveredTransfer, runDownload } from "./run-download";
 import { getFailureCause } from "./transfer-error";
 import type { TransferOptions, TransferService } from "./transfer-service";
 
-export const MAX_CONCURRENT_DOWNLOADS = 3;
+const MAX_CONCURRENT_DOWNLOADS = 3;
 
 export interface DownloadQueueDependencies extends DownloadDependencies {
 	repository: DownloadRepository;

@@ -1,4 +1,5 @@
 import { queryIds } from "../database/query-helpers";
+import { formatDownloadFilter } from "../library/track-lists";
 import type { PageRange } from "../models/sort";
 import { LOCAL_SOURCE_ID } from "../models/source";
 import type { DownloadState } from "../models/track";
@@ -92,7 +93,7 @@ export class DownloadRepository {
 	async listStartedTasks(): Promise<{ trackId: number; task: TransferTask | null }[]> {
 		const rows = await this.dependencies.database.queryAll<{ id: number; task: string | null }>(
 			`SELECT id, download_task AS task FROM tracks
-			WHERE download_state != 'none' AND download_state = 'downloading'`,
+			WHERE ${formatDownloadFilter("downloading")}`,
 		);
 		return rows.map((row) => ({
 			trackId: row.id,
@@ -118,7 +119,7 @@ export class DownloadRepository {
 	listFiles(): Promise<{ trackId: number; path: string }[]> {
 		return this.dependencies.database.queryAll(
 			`SELECT id AS trackId, local_path AS path FROM tracks
-			WHERE download_state != 'none' AND download_state = 'done'`,
+			WHERE ${formatDownloadFilter("done")}`,
 		);
 	}
 

@@ -1,4 +1,5 @@
 import type { LibraryServices } from "../create-library-services";
+import { formatDownloadFilter } from "../library/track-lists";
 import { runInBackground } from "../utilities/async";
 
 type CoverRefreshDependencies = Pick<LibraryServices, "database" | "sources" | "covers">;
@@ -9,7 +10,7 @@ async function fetchDownloadCovers(
 ): Promise<void> {
 	const rows = await database.queryAll<{ coverRef: string | null }>(
 		`SELECT DISTINCT cover_ref AS coverRef FROM tracks
-			WHERE download_state != 'none' AND download_state = 'done' AND +source_id = ?`,
+			WHERE ${formatDownloadFilter("done")} AND +source_id = ?`,
 		[sourceId],
 	);
 	for (const { coverRef } of rows) {

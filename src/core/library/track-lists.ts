@@ -1,5 +1,6 @@
 import { formatOrder } from "../database/query-helpers";
 import type { Sort, SortField } from "../models/sort";
+import type { DownloadState } from "../models/track";
 import type { SqlValue } from "../platform/sql-database";
 
 export type TrackList =
@@ -28,6 +29,11 @@ const ALBUM_ORDER = "ifnull(disc_number, 1), track_number NULLS LAST, path, id";
 /** The condition for the "Downloaded" filter, on tracks, albums and artists. */
 export function formatOfflineFilter(isOfflineOnly: boolean): string {
 	return isOfflineOnly ? "is_offline = 1" : "TRUE";
+}
+
+/** The first condition looks redundant, but SQLite needs it to choose the partial index. */
+export function formatDownloadFilter(state: Exclude<DownloadState, "none">): string {
+	return `download_state != 'none' AND download_state = '${state}'`;
 }
 
 export function buildTrackListSql(list: TrackList): TrackListSql {
@@ -73,8 +79,7 @@ export function buildTrackListSql(list: TrackList): TrackListSql {
 			};
 		case "downloads":
 			return {
-				// The first condition selects the partial index.
-				from: "tracks WHERE download_state != 'none' AND download_state = 'done'",
+				from: `tracks WHERE ${formatDownloadFilter("done")}`,
 				order: "title_key, id",
 				parameters: [],
 			};

@@ -1,7 +1,9 @@
 import { z } from "zod";
 import type { LibraryServices } from "../create-library-services";
 import type { DownloadServices } from "../downloads/create-download-services";
+import type { CoreEvents } from "../events";
 import { SamplesService } from "../samples/samples-service";
+import { runInBackground } from "../utilities/async";
 import { ObservableValue } from "../utilities/observable-value";
 import { createStoredValue } from "../utilities/stored-value";
 import { ActiveMode } from "./active-mode";
@@ -26,6 +28,15 @@ export interface PlaybackServices {
 	samples: SamplesService;
 }
 
+function followLibraryChanges(queueStore: QueueStore, events: CoreEvents): void {
+	events.on("tracksMerged", (survivingIds) =>
+		queueStore.dispatch({ type: "mergeTracks", survivingIds }),
+	);
+	events.on("tracksRemoved", () =>
+		runInBackground("Pruning the queue", queueStore.pruneRemovedTracks()),
+	);
+}
+
 /** Resolves when the saved queue's current track is restored, paused and without a request. */
 export async function createPlayback(
 	services: LibraryServices & DownloadServices,
@@ -33,6 +44,7 @@ export async function createPlayback(
 	const { audioEngine, mediaSession, clock, keyValueStore } = services.platform;
 	const output = new AudioOutput(audioEngine);
 	const queueStore = new QueueStore({ keyValueStore, database: services.database });
+	followLibraryChanges(queueStore, services.events);
 	const repeatMode = createStoredValue(keyValueStore, "repeatMode", z.enum(REPEAT_MODES), "off");
 	const notice = new ObservableValue<PlaybackNotice | null>(null);
 	const resolver = new TrackResolver(services);

@@ -22,12 +22,6 @@ export class CurrentTrack {
 				runInBackground("Refreshing the current track", this.refresh());
 			}
 		});
-		dependencies.events.on("tracksMerged", (survivingIds) =>
-			dependencies.queueStore.dispatch({ type: "mergeTracks", survivingIds }),
-		);
-		dependencies.events.on("tracksRemoved", () => {
-			runInBackground("Pruning the queue", dependencies.queueStore.pruneRemovedTracks());
-		});
 	}
 
 	async refresh(): Promise<void> {

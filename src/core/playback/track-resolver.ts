@@ -5,6 +5,7 @@ import type { AudioFormat } from "../models/audio-format";
 import type { Track } from "../models/track";
 import type { Platform } from "../platform";
 import type { NetworkType } from "../platform/device";
+import { createOriginalRequest } from "../sources/create-original-request";
 import type { StreamOptions, StreamRequest } from "../sources/source-client";
 import { SourceError } from "../sources/source-error";
 import type { StreamService } from "../sources/stream-service";
@@ -107,7 +108,7 @@ export class TrackResolver {
 	): Promise<ResolvedAudio> {
 		const isSupported = canPlayFormat(format, this.dependencies.platform.configuration);
 		const url = isSupported ? uri : await this.decodeFile(track, uri);
-		return { url, headers: {}, isTranscoded: false, startMs: 0, isLocalFile: true };
+		return { ...createOriginalRequest(url), isLocalFile: true };
 	}
 
 	private async decodeFile(track: Track, sourceUri: string): Promise<string> {

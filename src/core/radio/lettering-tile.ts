@@ -10,7 +10,7 @@ export interface LetteringTile {
 }
 
 /** White text has a contrast of at least 3:1 on the middle of each. */
-export const TILE_GRADIENTS: readonly LetteringTile["colors"][] = [
+const TILE_GRADIENTS: readonly LetteringTile["colors"][] = [
 	["#e6007e", "#8a0450"],
 	["#f09a1a", "#b35400"],
 	["#2f7399", "#14344a"],

@@ -2,6 +2,7 @@ import type { Database } from "../database/database";
 import { queryCount } from "../database/query-helpers";
 import type { CoreEvents } from "../events";
 import type { LibraryService } from "../library/library-service";
+import { formatDownloadFilter } from "../library/track-lists";
 import {
 	LOCAL_SOURCE_ID,
 	type ScanDirectory,
@@ -96,7 +97,7 @@ export class SourceService {
 	countDownloads(sourceId: string): Promise<number> {
 		return queryCount(
 			this.dependencies.database,
-			"tracks WHERE download_state != 'none' AND download_state = 'done' AND +source_id = ?",
+			`tracks WHERE ${formatDownloadFilter("done")} AND +source_id = ?`,
 			[sourceId],
 		);
 	}

@@ -1,5 +1,4 @@
 import type { ZodType } from "zod";
-import type { StreamRequest } from "../source-client";
 import { hasSourceErrorCode, SourceError } from "../source-error";
 import { type ResponseClassifier, SourceHttp, type SourceRequest } from "../source-http";
 import type { CloudCredential } from "./oauth/cloud-credential";
@@ -88,9 +87,4 @@ export class CloudApi {
 			headers: { ...headers, Authorization: `Bearer ${credential.accessToken}` },
 		};
 	}
-}
-
-/** The request for an original file behind a pre-authenticated link. */
-export function createLinkRequest(url: string): StreamRequest {
-	return { url, headers: {}, isTranscoded: false, startMs: 0 };
 }

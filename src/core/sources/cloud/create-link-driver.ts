@@ -1,6 +1,7 @@
+import { createOriginalRequest } from "../create-original-request";
 import type { DirectoryEntry } from "../file-tree/file-tree-driver";
 import { type CursorPage, collectPages, iteratePages } from "../paging";
-import { type CloudApi, createLinkRequest } from "./cloud-api";
+import type { CloudApi } from "./cloud-api";
 import type { CloudDriver } from "./cloud-drive";
 
 interface LinkDriveRequests {
@@ -24,7 +25,8 @@ export function createLinkDriver(
 			collectPages(
 				iteratePages((cursor: string | null) => fetchPage(api, directoryId, cursor, signal)),
 			),
-		resolveStreamRequest: async (track) => createLinkRequest(await fetchLink(api, track.remoteId)),
+		resolveStreamRequest: async (track) =>
+			createOriginalRequest(await fetchLink(api, track.remoteId)),
 		readFile: async (fileId) => api.readLink(await fetchLink(api, fileId)),
 	};
 }

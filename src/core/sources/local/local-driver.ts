@@ -1,6 +1,7 @@
 import type { SourceDirectory } from "../../models/source";
 import type { MusicStorage, StorageDirectory } from "../../platform/music-storage";
 import type { ReadonlyValue } from "../../utilities/observable-value";
+import { createOriginalRequest } from "../create-original-request";
 import type { FileTreeDriver } from "../file-tree/file-tree-driver";
 import { SourceError } from "../source-error";
 
@@ -33,8 +34,7 @@ export function createLocalDriver(
 		},
 		readFile: (fileId) => mapStorageError(musicStorage.readBytes(fileId)),
 		async resolveStreamRequest(track) {
-			const url = await mapStorageError(musicStorage.getUri(track.remoteId));
-			return { url, headers: {}, isTranscoded: false, startMs: 0 };
+			return createOriginalRequest(await mapStorageError(musicStorage.getUri(track.remoteId)));
 		},
 	};
 }

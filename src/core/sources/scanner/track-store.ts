@@ -32,7 +32,7 @@ export interface StoredTrack {
 }
 
 /** The columns that describe the source's file, whatever the user has edited. */
-export const FILE_COLUMNS = [
+const FILE_COLUMNS = [
 	"remote_id",
 	"content_id",
 	"path",

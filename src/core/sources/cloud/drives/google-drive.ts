@@ -1,5 +1,6 @@
 import type { AxiosResponse } from "axios";
 import { z } from "zod";
+import { createOriginalRequest } from "../../create-original-request";
 import type { DirectoryEntry } from "../../file-tree/file-tree-driver";
 import { type CursorPage, collectPages, iteratePages } from "../../paging";
 import { hasSourceErrorCode, SourceError, type SourceErrorCode } from "../../source-error";
@@ -151,7 +152,7 @@ export const googleDrive: CloudDrive = {
 		resolveStreamRequest: async (track, options) => {
 			const shouldRenew = options?.shouldRenewCredential ?? false;
 			const request = await api.authorizeRequest(getContentPath(track.remoteId), shouldRenew);
-			return { ...request, isTranscoded: false, startMs: 0 };
+			return createOriginalRequest(request.url, request.headers);
 		},
 		readFile: (fileId) => api.requestBytes({ path: getContentPath(fileId) }),
 	}),

@@ -1,8 +1,9 @@
 import type { AxiosResponse } from "axios";
 import { z } from "zod";
+import { createOriginalRequest } from "../../create-original-request";
 import type { StreamRequest } from "../../source-client";
 import { SourceError } from "../../source-error";
-import { type ApiRequest, type CloudApi, createLinkRequest } from "../cloud-api";
+import type { ApiRequest, CloudApi } from "../cloud-api";
 import type { CloudDrive } from "../cloud-drive";
 import type { OAuthFlow } from "../oauth/oauth-flow";
 import { getRequiredParameter, requestAuthorization } from "../oauth/request-authorization";
@@ -128,7 +129,7 @@ export const pCloud: CloudDrive = {
 		},
 		resolveStreamRequest: async ({ remoteId }, { maxBitrateKbps, startMs = 0 } = {}) =>
 			maxBitrateKbps === undefined
-				? createLinkRequest(await fetchFileLink(api, remoteId))
+				? createOriginalRequest(await fetchFileLink(api, remoteId))
 				: resolveTranscodeRequest(api, remoteId, maxBitrateKbps, startMs),
 		readFile: async (fileId) => api.readLink(await fetchFileLink(api, fileId)),
 	}),

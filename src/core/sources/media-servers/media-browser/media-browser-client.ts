@@ -3,6 +3,7 @@ import type { LyricLine } from "~/core/models/lyrics";
 import type { SourceDirectory } from "~/core/models/source";
 import type { TrackLocator } from "~/core/models/track";
 import { createUuid } from "~/core/utilities/identifiers";
+import { createOriginalRequest } from "../../create-original-request";
 import { readCredential } from "../../read-credential";
 import type {
 	ListingOptions,
@@ -82,12 +83,7 @@ export class MediaBrowserClient extends MediaServerClient {
 		const { headers } = api;
 		const path = `/Audio/${encodeURIComponent(track.remoteId)}/stream`;
 		if (maxBitrateKbps === undefined) {
-			return {
-				url: api.buildUrl(path, { Static: true }),
-				headers,
-				isTranscoded: false,
-				startMs: 0,
-			};
+			return createOriginalRequest(api.buildUrl(path, { Static: true }), headers);
 		}
 		const url = api.buildUrl(`${path}.mp3`, {
 			AudioCodec: "mp3",

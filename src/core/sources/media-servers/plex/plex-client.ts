@@ -2,6 +2,7 @@ import type { LyricLine } from "~/core/models/lyrics";
 import type { SourceDirectory } from "~/core/models/source";
 import type { TrackLocator } from "~/core/models/track";
 import { createUuid } from "~/core/utilities/identifiers";
+import { createOriginalRequest } from "../../create-original-request";
 import { readCredential } from "../../read-credential";
 import type {
 	ListingOptions,
@@ -50,7 +51,7 @@ export class PlexClient extends MediaServerClient {
 		const api = await this.createApi();
 		const { headers } = api;
 		if (maxBitrateKbps === undefined) {
-			return { url: api.buildUrl(track.contentId ?? ""), headers, isTranscoded: false, startMs: 0 };
+			return createOriginalRequest(api.buildUrl(track.contentId ?? ""), headers);
 		}
 		const offsetSeconds = Math.floor(startMs / 1000);
 		// The server ends a transcode when another one starts in the same session.

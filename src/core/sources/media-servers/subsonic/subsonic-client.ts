@@ -1,6 +1,7 @@
 import type { LyricLine } from "~/core/models/lyrics";
 import type { SourceDirectory } from "~/core/models/source";
 import type { TrackLocator } from "~/core/models/track";
+import { createOriginalRequest } from "../../create-original-request";
 import { readCredential } from "../../read-credential";
 import type {
 	ListingOptions,
@@ -48,8 +49,7 @@ export class SubsonicClient extends MediaServerClient {
 		const api = await this.createApi();
 		const id = track.remoteId;
 		if (maxBitrateKbps === undefined) {
-			const url = api.buildUrl("stream", { id, format: "raw" });
-			return { url, headers: {}, isTranscoded: false, startMs: 0 };
+			return createOriginalRequest(api.buildUrl("stream", { id, format: "raw" }));
 		}
 		const canSeek = api.credential.extensions.includes("transcodeOffset");
 		const offsetSeconds = canSeek ? Math.floor(startMs / 1000) : 0;
