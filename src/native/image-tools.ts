@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
+import { type ImagePickerAsset, launchImageLibraryAsync } from "expo-image-picker";
 import { getColors } from "react-native-image-colors";
 import type { FileSystem } from "~/core/platform/file-system";
 import type { ImageTools } from "~/core/platform/image-tools";
@@ -18,6 +18,25 @@ async function saveTemporaryJpeg(sourceUri: string, maxWidth: number): Promise<s
 			image = await context.resize({ width: maxWidth }).renderAsync();
 		}
 		return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+	} finally {
+		image?.release();
+		context.release();
+	}
+}
+
+/** iOS ignores the picker's `aspect`, and its editor can return an image that is not square. */
+async function cropToCenterSquare({ uri, width, height }: ImagePickerAsset): Promise<string> {
+	const sideLength = Math.min(width, height);
+	const context = ImageManipulator.manipulate(uri).crop({
+		originX: Math.floor((width - sideLength) / 2),
+		originY: Math.floor((height - sideLength) / 2),
+		width: sideLength,
+		height: sideLength,
+	});
+	let image: ImageRef | undefined;
+	try {
+		image = await context.renderAsync();
+		return (await image.saveAsync({ format: SaveFormat.JPEG })).uri;
 	} finally {
 		image?.release();
 		context.release();
@@ -46,6 +65,10 @@ export class NativeImageTools implements ImageTools {
 			allowsEditing: true,
 			aspect: [1, 1],
 		});
-		return result.assets?.[0]?.uri ?? null;
+		const asset = result.assets?.[0];
+		if (!asset) {
+			return null;
+		}
+		return asset.width === asset.height ? asset.uri : cropToCenterSquare(asset);
 	}
 }
