@@ -1,7 +1,6 @@
 import { TickCircle, Warning2 } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { StyleSheet } from "react-native-unistyles";
 import { i18n } from "~/i18n";
@@ -9,6 +8,7 @@ import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from "~/theme/themes";
 import { Icon } from "./icon";
 import { Pressable } from "./pressable";
 import { Text } from "./text";
+import { useKeyboardHeight } from "./use-keyboard-height";
 
 const CONFIRMATION_DURATION_MS = 3000;
 const ACTIONABLE_DURATION_MS = 6000;
@@ -73,20 +73,25 @@ function ToastMessage({
 const toastConfig: ToastConfig = { message: (params) => <ToastMessage {...params} /> };
 
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement {
-	// Toast's own `avoidKeyboard` works only on iOS, and an edge-to-edge Android window does not resize.
-	const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+	// Toast's own `avoidKeyboard` works only on iOS.
+	const keyboardHeight = useKeyboardHeight();
+	// Toast reads its own offset only in `show`, but the mini-player or the keyboard can appear later.
+	const bottom = Math.max(bottomOffset, keyboardHeight + KEYBOARD_GAP);
 	return (
-		<Toast
-			config={toastConfig}
-			type="message"
-			position="bottom"
-			avoidKeyboard={false}
-			bottomOffset={Math.max(bottomOffset, keyboardHeight + KEYBOARD_GAP)}
-		/>
+		<View pointerEvents="box-none" style={[styles.host, { bottom }]}>
+			<Toast
+				config={toastConfig}
+				type="message"
+				position="bottom"
+				avoidKeyboard={false}
+				bottomOffset={0}
+			/>
+		</View>
 	);
 }
 
 const styles = StyleSheet.create((theme) => ({
+	host: { position: "absolute", top: 0, left: 0, right: 0 },
 	toast: {
 		alignSelf: "stretch",
 		flexDirection: "row",

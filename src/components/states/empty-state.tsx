@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button, type ButtonProps } from "~/primitives/button";
 import type { IconComponent } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
+import { useKeyboardHeight } from "~/primitives/use-keyboard-height";
 import { useListPadding } from "~/state/layout";
 import { describeError } from "~/state/run-action";
 import { useIsShortWindow } from "~/theme/use-is-short-window";
@@ -30,7 +31,8 @@ export function EmptyState({
 	action,
 	isInline = false,
 }: EmptyStateProps): ReactElement {
-	const listPadding = useListPadding();
+	// A search shows its state while the keyboard is open.
+	const paddingBottom = Math.max(useListPadding().paddingBottom, useKeyboardHeight());
 	const isWindowShort = useIsShortWindow();
 	const content = (
 		<View style={styles.content(isWindowShort)}>
@@ -54,7 +56,7 @@ export function EmptyState({
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
 			keyboardDismissMode="on-drag"
-			contentContainerStyle={{ flexGrow: 1, ...listPadding }}
+			contentContainerStyle={{ flexGrow: 1, paddingBottom }}
 		>
 			{content}
 		</ScrollView>
