@@ -10,6 +10,7 @@ import { Text } from "~/primitives/text";
 import { useServices } from "~/state/services";
 import { playCollection, type TrackCollection } from "~/state/track-collection";
 import { SCREEN_MARGIN } from "~/theme/themes";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { ListSkeleton } from "../list-row";
 import { useHeaderCoverSize } from "./use-collection-scroll";
@@ -31,11 +32,12 @@ export function CollectionHeader({
 	details,
 	children,
 }: CollectionHeaderProps): ReactElement {
+	const titleLineCount = useIsLargeText() ? 6 : 3;
 	return (
 		<View style={styles.header}>
 			{renderCover(useHeaderCoverSize())}
 			<View style={styles.texts}>
-				<Text role="heading" variant="resourceTitle" numberOfLines={3} isCentered>
+				<Text role="heading" variant="resourceTitle" numberOfLines={titleLineCount} isCentered>
 					{title}
 				</Text>
 				{byline}

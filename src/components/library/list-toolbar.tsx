@@ -51,6 +51,7 @@ export function ToolbarButton({
 const styles = StyleSheet.create((theme) => ({
 	toolbar: {
 		minHeight: 56,
+		paddingVertical: theme.space(0.75),
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignContent: "center",

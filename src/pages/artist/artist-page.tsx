@@ -27,9 +27,10 @@ import { createTrackSource } from "~/state/library";
 import { useServices } from "~/state/services";
 import { createListCollection } from "~/state/track-collection";
 import { SCREEN_MARGIN } from "~/theme/themes";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { useRouteArtist } from "./use-route-artist";
 
-const ALBUM_TILE_SIZE = 132;
+const ALBUM_TILE_SIZES = { regular: 132, largeText: 200 };
 
 export function ArtistPage(): ReactElement {
 	const services = useServices();
@@ -67,6 +68,7 @@ interface ArtistContentProps {
 function ArtistContent({ artist, albums, onScroll }: ArtistContentProps): ReactElement {
 	const { t } = useTranslation(["common", "library"]);
 	const services = useServices();
+	const tileSize = ALBUM_TILE_SIZES[useIsLargeText() ? "largeText" : "regular"];
 	const list = { kind: "artist", artistKey: artist.key } as const;
 	const collection = createListCollection(services, list, artist.name);
 	return (
@@ -98,7 +100,7 @@ function ArtistContent({ artist, albums, onScroll }: ArtistContentProps): ReactE
 									<View style={{ paddingLeft: SCREEN_MARGIN }}>
 										<AlbumTile
 											album={album}
-											size={ALBUM_TILE_SIZE}
+											size={tileSize}
 											subtitle={joinDetails(
 												album.year,
 												t("songCount", { count: album.trackCount }),

@@ -22,7 +22,7 @@ function useStatusDescription(source: Source): StatusDescription {
 	const songCount = source.lastScanAt !== null && t("common:songCount", { count });
 	if (source.status === "scanning") {
 		return {
-			text: joinDetails(t("status.scanning"), t("status.soFar", { count })),
+			text: joinDetails(t("status.scanning"), count > 0 && t("status.soFar", { count })),
 			color: "accent",
 		};
 	}
