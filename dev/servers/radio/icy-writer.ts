@@ -8,7 +8,7 @@ export interface IcyFields {
 }
 
 /** A length byte, then the NUL-padded fields. Quotes are not escaped, as on real stations. */
-export function encodeIcyBlock({ title, url = "", encoding = "utf8" }: IcyFields): Buffer {
+function encodeIcyBlock({ title, url = "", encoding = "utf8" }: IcyFields): Buffer {
 	const text = Buffer.from(`StreamTitle='${title}';StreamUrl='${url}';`, encoding);
 	const unitCount = Math.ceil(text.length / BLOCK_UNIT_BYTES);
 	return Buffer.concat([Buffer.of(unitCount), text], 1 + unitCount * BLOCK_UNIT_BYTES);

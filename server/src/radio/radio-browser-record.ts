@@ -12,9 +12,9 @@ export type RejectionReason =
 	| "failed last check"
 	| "already curated";
 
-const MAXIMUM_NAME_LENGTH = 200;
-const MAXIMUM_URL_LENGTH = 2048;
-const MAXIMUM_POPULARITY = 1_000_000_000;
+const MAX_NAME_LENGTH = 200;
+const MAX_URL_LENGTH = 2048;
+const MAX_POPULARITY = 1_000_000_000;
 
 /** The first pattern that matches the tags decides. */
 const CATEGORY_PATTERNS: [StationCategory, RegExp][] = [
@@ -33,7 +33,7 @@ export function parseRadioBrowserRecord(record: unknown): StationRecord | Reject
 	}
 	const getField = (name: string): string => toText(Reflect.get(record, name));
 	const id = getField("stationuuid");
-	const name = [...getField("name")].slice(0, MAXIMUM_NAME_LENGTH).join("");
+	const name = [...getField("name")].slice(0, MAX_NAME_LENGTH).join("");
 	const streamUrl = toPublicUrl(getField("url_resolved") || getField("url"));
 	if (!/^[\w-]{1,64}$/.test(id)) {
 		return "invalid stationuuid";
@@ -60,7 +60,7 @@ export function parseRadioBrowserRecord(record: unknown): StationRecord | Reject
 		logoUrl: toPublicUrl(getField("favicon")),
 		country: isISO31661Alpha2(country) ? country : "",
 		category: CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(tags))?.[0] ?? "other",
-		popularity: Math.min(popularity, MAXIMUM_POPULARITY),
+		popularity: Math.min(popularity, MAX_POPULARITY),
 	};
 }
 
@@ -76,7 +76,7 @@ function toCount(text: string): number {
 
 /** Entries are user-submitted, and must not send a phone to an address on its own network. */
 function toPublicUrl(text: string): string | null {
-	if (text.length > MAXIMUM_URL_LENGTH || !URL.canParse(text)) {
+	if (text.length > MAX_URL_LENGTH || !URL.canParse(text)) {
 		return null;
 	}
 	const { protocol, hostname, href } = new URL(text);

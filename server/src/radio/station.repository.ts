@@ -66,11 +66,11 @@ export class StationRepository {
 		]);
 	}
 
-	async deleteStaleDirectoryStations(maximumAgeDays: number): Promise<number> {
+	async deleteStaleDirectoryStations(maxAgeDays: number): Promise<number> {
 		const rows = await this.database.query(
 			`DELETE FROM stations
 			WHERE origin = 'directory' AND imported_at < now() - make_interval(days => $1) RETURNING 1`,
-			[maximumAgeDays],
+			[maxAgeDays],
 		);
 		return rows.length;
 	}
