@@ -3,7 +3,7 @@ import { renderApp } from "@dev/testing/render-app";
 import { pressControl, pressTab } from "@dev/testing/screen-helpers";
 import { useTestDevice } from "@dev/testing/use-test-device";
 import { beforeEach, expect, it } from "@jest/globals";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 const getDevice = useTestDevice();
 
@@ -28,6 +28,19 @@ it("says that it is offline when only remote tracks exist", async () => {
 	renderApp(getDevice().services, "/samples");
 
 	expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+it("offers the feed when the network returns", async () => {
+	const { networkType } = getDevice().networkMonitor;
+	await addTracks(getDevice(), "navidrome", "A", 30_000);
+	networkType.set("none");
+	renderApp(getDevice().services, "/samples");
+	await screen.findByText("You're offline");
+
+	act(() => networkType.set("wifi"));
+	await pressControl("Play samples");
+
+	expect(await screen.findByRole("button", { name: /^Pause sample/ })).toBeOnTheScreen();
 });
 
 it("pauses on a tap", async () => {

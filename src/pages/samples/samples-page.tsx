@@ -1,12 +1,13 @@
 import { router } from "expo-router";
 import { Add, VideoVertical } from "iconsax-react-nativejs";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { SquareSlot } from "~/components/player/square-slot";
 import { Screen } from "~/components/screen/screen";
 import { EmptyState, OfflineState } from "~/components/states/empty-state";
+import { PlayGlyph } from "~/primitives/glyphs";
 import { Skeleton } from "~/primitives/skeleton";
 import { useIsOnline } from "~/state/device";
 import { useListPadding } from "~/state/layout";
@@ -33,15 +34,27 @@ export function SamplesPage(): ReactElement {
 function NoSamples(): ReactElement {
 	const { t } = useTranslation("samples");
 	const { samples } = useServices();
-	return useIsOnline() ? (
+	const isOnline = useIsOnline();
+	const [wasDrawnOffline] = useState(!isOnline);
+	const openFeed = (): Promise<void> => runAction(() => samples.open());
+	if (!isOnline) {
+		return <OfflineState message={t("offlineMessage")} onRetry={openFeed} />;
+	}
+	// The feed waits for a tap, because a connection can return while the phone is locked.
+	return wasDrawnOffline ? (
+		<EmptyState
+			icon={VideoVertical}
+			title={t("reconnected.title")}
+			message={t("reconnected.message")}
+			action={{ label: t("reconnected.action"), icon: PlayGlyph, onPress: openFeed }}
+		/>
+	) : (
 		<EmptyState
 			icon={VideoVertical}
 			title={t("empty.title")}
 			message={t("empty.message")}
 			action={{ label: t("empty.action"), icon: Add, onPress: () => router.push("/sources") }}
 		/>
-	) : (
-		<OfflineState message={t("offlineMessage")} onRetry={() => runAction(() => samples.open())} />
 	);
 }
 
