@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { formatLyrics } from "~/core/lyrics/format-lyrics";
 import type { Lyrics } from "~/core/models/lyrics";
 import type { Track } from "~/core/models/track";
 import { Button } from "~/primitives/button";
@@ -61,9 +60,11 @@ export function LyricsBody({ track, query, onlineFetch }: LyricsBodyProps): Reac
 	) : (
 		<ScrollView>
 			<View style={styles.content}>
-				<Text variant="section" color="onCover" style={styles.plainText}>
-					{formatLyrics(lines)}
-				</Text>
+				{lines.map(({ text }, index) => (
+					<Text key={index} variant="section" color="onCover" style={styles.plainLine}>
+						{text}
+					</Text>
+				))}
 				{footer}
 			</View>
 		</ScrollView>
@@ -78,6 +79,7 @@ const styles = StyleSheet.create((theme) => ({
 		borderRadius: theme.radius.thumbnail,
 		backgroundColor: theme.colors.onCoverTonal,
 	},
-	plainText: { lineHeight: 30 },
+	// The margin tells a new line from a wrapped one, and an empty line separates verses.
+	plainLine: { minHeight: theme.space(1.5), marginBottom: theme.space(1.25) },
 	origin: { marginTop: theme.space(3) },
 }));

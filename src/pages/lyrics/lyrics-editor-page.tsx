@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { goBack } from "~/components/screen/navigation";
 import { FormScreen, Screen } from "~/components/screen/screen";
 import { useDiscardGuard } from "~/components/screen/use-discard-guard";
@@ -23,7 +23,7 @@ import { useDataQuery } from "~/state/use-data-query";
 
 /** The field scrolls itself, and this much of the window still fits above the keyboard. */
 const FIELD_HEIGHT_FRACTION = 0.4;
-const MAX_QUOTED_ROW_LENGTH = 30;
+const MAX_QUOTED_ROW_LENGTH = 50;
 
 interface LyricsDraft {
 	track: Track;
@@ -84,6 +84,8 @@ function LyricsForm({ track, initialText }: LyricsDraft): ReactElement {
 			await lyrics.saveLyrics(track.id, "user", text);
 			showToast(t("editor.saved"));
 		} catch (error) {
+			// The keyboard would cover the message under the field.
+			Keyboard.dismiss();
 			setError("text", { message: describeSaveError(error) });
 		}
 	});

@@ -81,6 +81,13 @@ const styles = StyleSheet.create((theme) => ({
 		backgroundColor: theme.colors.coverBackground,
 		opacity: 0.5,
 	},
-	body: { flex: 1, overflow: "hidden", marginTop: theme.space(1) },
+	body: {
+		flex: 1,
+		overflow: "hidden",
+		marginTop: theme.space(0.5),
+		borderTopWidth: StyleSheet.hairlineWidth,
+		borderBottomWidth: StyleSheet.hairlineWidth,
+		borderColor: theme.colors.onCoverTonal,
+	},
 	controls: { paddingHorizontal: theme.space(3), paddingBottom: theme.space(1.5) },
 }));
