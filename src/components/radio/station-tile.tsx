@@ -45,7 +45,7 @@ export function StationTile({ station, stations, size }: StationTileProps): Reac
 							variant="secondary"
 							style={styles.subtitle}
 							color={problem ? "error" : undefined}
-							numberOfLines={problem ? 2 : 1}
+							numberOfLines={2}
 						>
 							{subtitle}
 						</Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { CheckGlyph } from "~/primitives/glyphs";
 import { Icon, type IconComponent } from "~/primitives/icon";
@@ -10,6 +10,7 @@ export interface SheetOption<Value> {
 	label: string;
 	description?: string;
 	icon?: IconComponent;
+	leading?: ReactNode;
 }
 
 interface OptionListProps<Value> {

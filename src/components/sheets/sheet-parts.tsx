@@ -39,6 +39,8 @@ interface SheetRowProps extends Omit<PressableProps, "style" | "children"> {
 	label: string;
 	description?: string;
 	icon?: IconComponent;
+	/** Takes the position of `icon`. */
+	leading?: ReactNode;
 	isDestructive?: boolean;
 	trailing?: ReactNode;
 }
@@ -47,6 +49,7 @@ export function SheetRow({
 	label,
 	description,
 	icon,
+	leading,
 	isDestructive,
 	trailing,
 	...props
@@ -54,7 +57,7 @@ export function SheetRow({
 	const color = isDestructive ? "error" : "text";
 	return (
 		<Pressable {...props} style={styles.row}>
-			{icon && <Icon icon={icon} color={color} />}
+			{icon ? <Icon icon={icon} color={color} /> : leading}
 			<View style={styles.texts}>
 				<Text color={color}>{label}</Text>
 				{description !== undefined && <Text variant="secondary">{description}</Text>}

@@ -74,8 +74,9 @@ async function openPromptAndGoBack(typedText: string): Promise<void> {
 }
 
 function waitUntilPromptCloses(): Promise<void> {
+	// A failed match on an element prints its whole fiber tree, which blocks the closing timer.
 	return waitFor(() =>
-		expect(screen.queryByText("Rename", { includeHiddenElements: true })).toBeNull(),
+		expect(screen.queryAllByText("Rename", { includeHiddenElements: true }).length).toBe(0),
 	);
 }
 

@@ -10,6 +10,7 @@ import { useListPadding } from "~/state/layout";
 import { getCountryName } from "~/state/radio";
 import { useServices } from "~/state/services";
 import { SCREEN_MARGIN } from "~/theme/themes";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 import { CuratedFilters, type CuratedFiltersProps } from "./curated-filters";
 import { RadioOfflineBanner } from "./radio-offline-banner";
 
@@ -17,13 +18,20 @@ const MIN_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 130;
 const COLUMN_GAP = 12;
 
+/** Large text gets one column fewer, so that the words of a name fit its tile. */
+function useColumnCount(): number {
+	const { width } = useWindowDimensions();
+	const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH));
+	return useIsLargeText() ? columnCount - 1 : columnCount;
+}
+
 export function CuratedTab({ filter, onChange }: CuratedFiltersProps): ReactElement {
 	const { t } = useTranslation("radio");
 	const { radio } = useServices();
 	const stations = useMemo(() => radio.listCurated(filter), [radio, filter]);
 	const listPadding = useListPadding();
 	const { width } = useWindowDimensions();
-	const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH));
+	const columnCount = useColumnCount();
 	const listMargin = SCREEN_MARGIN - COLUMN_GAP / 2;
 	const tileSize = (width - 2 * listMargin) / columnCount - COLUMN_GAP;
 	return (

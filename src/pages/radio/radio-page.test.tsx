@@ -107,7 +107,7 @@ describe("Favorites", () => {
 
 describe("Search", () => {
 	async function typeQuery(...texts: string[]): Promise<void> {
-		const field = await screen.findByLabelText("Search stations worldwide");
+		const field = await screen.findByLabelText("Search stations");
 		for (const text of texts) {
 			fireEvent.changeText(field, text);
 		}
