@@ -135,17 +135,24 @@ describe("the upload", () => {
 		expect(fixture.services.account.email.get()).toBeNull();
 	});
 
-	test("can be cancelled, and refuses a second operation until then", async () => {
+	test("can be cancelled", async () => {
 		const { backup } = fixture.services;
 		fixture.interceptRequests(UPLOAD_ROUTE, 1, () => undefined);
 		const result = backup.backUp();
 		await waitUntil(() => fixture.listRequests(UPLOAD_ROUTE).length === 1);
-		await expect(backup.restore()).rejects.toMatchObject({ code: "busy" });
 
 		backup.cancel();
 
 		await expect(result).rejects.toThrow(CancelledError);
 		expect(backup.operation.get()).toBeNull();
+	});
+
+	test("refuses a second operation while it runs", async () => {
+		const { backup } = fixture.services;
+		const result = backup.backUp();
+
+		await expect(backup.restore()).rejects.toMatchObject({ code: "busy" });
+		expect((await result).status).toBe("saved");
 	});
 
 	test("contains no credential", async () => {

@@ -84,7 +84,11 @@ export function BackupCard({ checkState, actions }: BackupCardProps): ReactEleme
 					<Text variant="secondary">{detail}</Text>
 				</View>
 			</View>
-			<Button label={t("actions.backUp")} isDisabled={isBusy} onPress={actions.startBackup} />
+			<Button
+				label={t(checkState === "locked" ? "actions.renew" : "actions.backUp")}
+				isDisabled={isBusy}
+				onPress={actions.startBackup}
+			/>
 			{isBusy ? (
 				<Button
 					variant="tonal"

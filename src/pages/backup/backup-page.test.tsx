@@ -123,10 +123,19 @@ test("a 401 returns to Sign-in with the address filled in", async () => {
 	expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 });
 
-test("an expired subscription states the restore deadline, and renewing returns to Backup", async () => {
+test("an expired subscription states the restore deadline", async () => {
 	const expiresAt = Date.now() - DAY_MS;
 	fixture.account.subscriptionExpiresAt = expiresAt;
-	await openBackup(new RegExp(`restore until ${formatDate(expiresAt + 30 * DAY_MS)}`));
+
+	await openBackup("No backup yet");
+
+	const expectedText = new RegExp(`restore until ${formatDate(expiresAt + 30 * DAY_MS)}`);
+	expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("renewing an expired subscription returns to Backup", async () => {
+	fixture.account.subscriptionExpiresAt = Date.now() - DAY_MS;
+	await openBackup(/restore until/);
 
 	await pressButton("Back up now");
 	await pressButton("Subscribe");
@@ -145,27 +154,38 @@ test("a subscription that ends while Backup is open leads to the Paywall", async
 	expect(await screen.findByText("Cloud Backup is on")).toBeOnTheScreen();
 });
 
-test("30 days after expiry, Restore is disabled", async () => {
+test("30 days after expiry, only Renew is offered", async () => {
 	fixture.storeDocument(format1Document);
 	fixture.account.subscriptionExpiresAt = Date.now() - 31 * DAY_MS;
 
 	await openBackup("Renew to back up or restore.");
 
+	expect(screen.getByRole("button", { name: "Renew" })).toBeEnabled();
 	expect(screen.getByRole("button", { name: "Restore" })).toBeDisabled();
 });
 
-test("the production Paywall says that purchases are unavailable, and finds a granted one", async () => {
+async function openProductionPaywall(): Promise<void> {
 	fixture.device.createBilling = (accountApi) => new ServerBilling(accountApi);
 	await fixture.device.relaunch();
 	fixture.account.subscriptionExpiresAt = null;
 	await openBackup("Not subscribed");
-
 	await pressButton("Back up now");
+}
+
+test("the production Paywall says that purchases are unavailable", async () => {
+	await openProductionPaywall();
+
 	expect(
 		await screen.findByText("This version of Tunebrook can't make purchases."),
 	).toBeOnTheScreen();
 	expect(screen.queryByRole("button", { name: "Subscribe" })).toBeNull();
+});
+
+test("the production Paywall finds a subscription that the operator granted", async () => {
+	await openProductionPaywall();
+	await screen.findByText("Never lose a playlist");
 	fixture.account.subscriptionExpiresAt = Date.now() + DAY_MS;
+
 	await pressButton("Check my subscription");
 
 	expect(await screen.findByText(/Active until/)).toBeOnTheScreen();

@@ -96,7 +96,12 @@ export function BatchProgress({ batch }: { batch: Batch }): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-	summary: { flexDirection: "row", alignItems: "center", gap: theme.space(1.5) },
-	name: { flex: 1 },
+	summary: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: theme.space(1.5),
+	},
+	name: { flex: 1, minWidth: "40%" },
 	emptyFilter: { padding: theme.space(4) },
 }));

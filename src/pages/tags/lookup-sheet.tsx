@@ -81,7 +81,9 @@ function LookupSheet({ query, onApply, onClose }: LookupSheetProps): ReactElemen
 					/>
 				))
 			) : (
-				<ListRowSkeleton />
+				<View style={styles.skeleton}>
+					<ListRowSkeleton />
+				</View>
 			)}
 			<View style={styles.footer}>
 				<SheetBody>{cancelButton}</SheetBody>
@@ -126,5 +128,6 @@ const styles = StyleSheet.create((theme) => ({
 		paddingVertical: theme.space(1),
 	},
 	texts: { flex: 1, gap: 2 },
+	skeleton: { paddingHorizontal: theme.space(0.5) },
 	footer: { paddingTop: theme.space(1) },
 }));
