@@ -24,6 +24,7 @@ const coreProject = {
 	rootDir: path.resolve(__dirname, "../.."),
 	roots: ["<rootDir>/src", "<rootDir>/dev"],
 	testEnvironment: "node",
+	setupFilesAfterEnv: ["<rootDir>/dev/testing/set-up-core.ts"],
 	testMatch: ["**/*.test.ts"],
 	moduleNameMapper,
 	transform: { "\\.[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },

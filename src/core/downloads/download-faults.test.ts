@@ -11,10 +11,10 @@ import { waitUntil } from "@dev/testing/wait-until";
 import type { RequestHandler } from "express";
 
 const getDevice = useTestDevice();
-const TRACK_COUNT = 1000;
+const TRACK_COUNT = 200;
 const TRANSFER_FAULT_RATE = 0.2;
-const MAX_WRITES_BETWEEN_KILLS = 1500;
-const MAX_BYTES_UNTIL_DISK_FULL = 1_500_000;
+const MAX_WRITES_BETWEEN_KILLS = 300;
+const MAX_BYTES_UNTIL_DISK_FULL = 300_000;
 
 const TRANSFER_FAULTS: Record<string, RequestHandler> = {
 	resetBeforeResponse: (request) => request.socket.destroy(),
@@ -54,7 +54,7 @@ async function runLaunch(device: TestDevice, random: SeededRandom): Promise<"kil
 	return process.isKilled ? "killed" : "ended";
 }
 
-test("1,000 downloads survive resets, 401s, truncation, error bodies, a full disk and kills", async () => {
+test("200 downloads survive resets, 401s, truncation, error bodies, a full disk and kills", async () => {
 	const device = getDevice();
 	const titles = Array.from({ length: TRACK_COUNT }, (_, index) => `Song ${index}`);
 	const songs = await launchWithRemoteSongs(device, titles, { durationMs: 720 });

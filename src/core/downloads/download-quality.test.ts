@@ -20,7 +20,11 @@ const getDevice = useTestDevice();
 let demoFiles: FakeFile[];
 
 beforeAll(async () => {
-	demoFiles = await loadFakeFiles(join(__dirname, "../../../dev/demo-library"));
+	const directory = join(__dirname, "../../../dev/demo-library/providers");
+	demoFiles = [
+		...(await loadFakeFiles(join(directory, "box"))),
+		...(await loadFakeFiles(join(directory, "oneDrive"))),
+	];
 });
 
 async function connectDemoFile(

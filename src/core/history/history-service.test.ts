@@ -27,7 +27,16 @@ test("history lists plays newest first", async () => {
 });
 
 test("history keeps the newest 1,000 plays", async () => {
-	const { history } = await recordPlays(`B${"A".repeat(1000)}`);
+	const { history, database } = await recordPlays("BA");
+	const [{ track }] = await history.listPlayEvents({ offset: 0, limit: 1 });
+	await database.run(
+		"INSERT INTO play_events (track_id, played_at, listened_ms) SELECT value, 0, 0 FROM json_each(?)",
+		[JSON.stringify(Array(998).fill(track.id))],
+	);
+	expect(await history.countPlayEvents()).toBe(1000);
+
+	await history.recordPlay(track.id, 3000);
+
 	const events = await history.listPlayEvents({ offset: 0, limit: 2000 });
 	expect(joinTitles(events.map((event) => event.track))).toBe("A".repeat(1000));
 });

@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { MemoryKeyValueStore } from "@dev/fakes/memory-stores";
 import { expect, jest, test } from "@jest/globals";
 import fc from "fast-check";
@@ -25,14 +26,13 @@ function describeQueue(queue: Queue): unknown {
 	return [queue.trackIds, queue.currentIndex, queue.context, originalIndexes];
 }
 
-function expectConsistentQueue(queue: Queue): void {
-	expect(new Set(queue.entryIds).size).toBe(queue.trackIds.length);
-	expect(queue.entryIds.every((entryId) => entryId < queue.nextEntryId)).toBe(true);
-	expect([...(queue.originalEntryIds ?? queue.entryIds)].sort()).toEqual(
-		[...queue.entryIds].sort(),
-	);
-	expect(queue.currentIndex).toBeGreaterThanOrEqual(0);
-	expect(queue.currentIndex).toBeLessThan(Math.max(queue.trackIds.length, 1));
+function assertConsistentQueue(queue: Queue): void {
+	const { entryIds, trackIds, originalEntryIds, currentIndex, nextEntryId } = queue;
+	// Node's assert costs far less than expect, and the properties call this thousands of times.
+	assert.equal(new Set(entryIds).size, trackIds.length);
+	assert.ok(entryIds.every((entryId) => entryId < nextEntryId));
+	assert.deepEqual([...(originalEntryIds ?? entryIds)].sort(), [...entryIds].sort());
+	assert.ok(currentIndex >= 0 && currentIndex < Math.max(trackIds.length, 1));
 }
 
 const steps = fc.record({
@@ -61,11 +61,12 @@ test("random commands and relaunches keep the queue's invariants", () => {
 			const trackIds = type === "removeTracks" ? new Set(step.trackIds) : step.trackIds;
 			store.dispatch({ ...step, type, entryId, trackIds, context: null } as QueueAction);
 			const after = store.get();
-			expectConsistentQueue(after);
-			after.entryIds.forEach((id, index) => {
+			assertConsistentQueue(after);
+			const reassignedEntryIds = after.entryIds.filter((id, index) => {
 				const previousTrackId = before.trackIds[before.entryIds.indexOf(id)];
-				expect(after.trackIds[index]).toBe(previousTrackId ?? after.trackIds[index]);
+				return previousTrackId !== undefined && previousTrackId !== after.trackIds[index];
 			});
+			expect(reassignedEntryIds).toEqual([]);
 			const currentEntryId = getCurrentEntryId(before) ?? -1;
 			if (type !== "jump" && after.entryIds.includes(currentEntryId)) {
 				expect(getCurrentEntryId(after)).toBe(currentEntryId);
@@ -87,7 +88,7 @@ test("arbitrary stored records give a consistent queue", () => {
 		const keyValueStore = new MemoryKeyValueStore();
 		keyValueStore.set(QUEUE_KEY, queue);
 		keyValueStore.set(QUEUE_CURSOR_KEY, cursor);
-		expectConsistentQueue(openStore(keyValueStore).get());
+		assertConsistentQueue(openStore(keyValueStore).get());
 	});
 	fc.assert(property, { seed: 1, numRuns: 2000 });
 });

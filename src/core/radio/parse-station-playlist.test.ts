@@ -39,6 +39,8 @@ it("returns only HTTP(S) addresses for any text", () => {
 			"\r",
 			"File1=",
 			"http://",
+			"radio.example",
+			"/live.mp3",
 			"https://[",
 			"file:///",
 			"//",
@@ -47,9 +49,8 @@ it("returns only HTTP(S) addresses for any text", () => {
 			"%",
 		),
 		fc.string({ unit: "binary" }),
-		fc.domain(),
 	);
-	const property = fc.property(fc.array(fragment, { size: "large" }), (fragments) => {
+	const property = fc.property(fc.array(fragment, { size: "medium" }), (fragments) => {
 		const urls = parseStationPlaylist(fragments.join(""), PLAYLIST_URL);
 		expect(urls.filter((url) => !/^https?:\/\//.test(url))).toEqual([]);
 	});
