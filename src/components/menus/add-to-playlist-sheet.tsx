@@ -1,4 +1,6 @@
 import { Add } from "iconsax-react-nativejs";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import type { Services } from "~/core/create-services";
 import { i18n } from "~/i18n";
 import { Icon } from "~/primitives/icon";
@@ -29,33 +31,40 @@ export async function showAddToPlaylistSheet(
 	openSheet(title, (close) => (
 		<>
 			<SheetHeader title={title} />
-			<ListRow
-				title={i18n.t("playlists:new")}
-				leading={
-					<CoverFrame>
-						<Icon icon={Add} size={26} />
-					</CoverFrame>
-				}
-				onPress={() => {
-					close();
-					promptPlaylistName(createPlaylist);
-				}}
-			/>
-			{existingPlaylists.map((playlist) => (
+			<View style={styles.rows}>
 				<ListRow
-					key={playlist.id}
-					title={playlist.name}
-					subtitle={i18n.t("songCount", { count: playlist.trackCount })}
-					leading={<PlaylistCover playlist={playlist} />}
+					title={i18n.t("playlists:new")}
+					leading={
+						<CoverFrame>
+							<Icon icon={Add} size={26} />
+						</CoverFrame>
+					}
 					onPress={() => {
 						close();
-						runAction(async () => {
-							await playlists.addTracks(playlist.id, trackIds);
-							confirmAddition(playlist.name);
-						});
+						promptPlaylistName(createPlaylist);
 					}}
 				/>
-			))}
+				{existingPlaylists.map((playlist) => (
+					<ListRow
+						key={playlist.id}
+						title={playlist.name}
+						subtitle={i18n.t("songCount", { count: playlist.trackCount })}
+						leading={<PlaylistCover playlist={playlist} />}
+						onPress={() => {
+							close();
+							runAction(async () => {
+								await playlists.addTracks(playlist.id, trackIds);
+								confirmAddition(playlist.name);
+							});
+						}}
+					/>
+				))}
+			</View>
 		</>
 	));
 }
+
+const styles = StyleSheet.create((theme) => ({
+	// A sheet's margin is wider than the screen margin that a ListRow brings.
+	rows: { paddingHorizontal: theme.space(0.5) },
+}));

@@ -6,7 +6,14 @@ import { confirmAction } from "../sheets/confirm-sheet";
 
 const t = i18n.getFixedT(null, "library");
 
-export async function startDownloads({ downloads }: Services, trackIds: number[]): Promise<void> {
+export async function startDownloads(
+	{ downloads, library }: Services,
+	trackIds: number[],
+): Promise<void> {
+	if ((await library.getTracks(trackIds)).every((track) => track.isAvailableOffline)) {
+		showToast(t("toasts.alreadyOnPhone"));
+		return;
+	}
 	await downloads.enqueue(trackIds);
 	const waitReason = downloads.waitReason.get();
 	showToast(waitReason ? t(`toasts.downloadWaits.${waitReason}`) : t("toasts.downloadStarted"));

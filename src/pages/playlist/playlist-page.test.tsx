@@ -37,6 +37,12 @@ it("restores a deleted song at its position on Undo", async () => {
 	await waitFor(() => expect(listRowNames()).toEqual(["Mix", "C", "B", "A"]));
 });
 
+it("says that a playlist of phone songs needs no download", async () => {
+	await chooseMenuAction("Mix", "Download");
+
+	expect(await screen.findByText("Already on this phone")).toBeTruthy();
+});
+
 it.each([
 	["a blank name", "   ", "Give the playlist a name."],
 	["a name of 101 characters", "x".repeat(101), "Use 100 characters or fewer."],
