@@ -65,6 +65,9 @@ test("settings", async ({ app, page }) => {
 	await page.getByRole("button", { name: /^Download quality/ }).click();
 	await captureScreen(page, "settings-quality");
 	await closeSheet();
+	await page.getByRole("button", { name: /^Theme/ }).click();
+	await captureScreen(page, "settings-theme");
+	await closeSheet();
 	await page.getByRole("button", { name: /^Cache limit/ }).click();
 	await captureScreen(page, "settings-cache-limit");
 	await closeSheet();

@@ -12,6 +12,29 @@ test("onboarding", async ({ app, page }) => {
 	await captureScreen(page, "onboarding-sources");
 });
 
+test("denied permission", async ({ app, page }) => {
+	await app.launch("/sources/local");
+	await expect(app.getButton("Grant access")).toBeVisible();
+	await captureScreen(page, "sources-permission-denied");
+});
+
+test("changing a source", async ({ app, page }) => {
+	await app.launch();
+	await app.addSource("navidrome");
+	await app.chooseMenuAction("Brackish", "Download");
+	await expect(app.getTrackRow("Brackish")).toHaveAccessibleName(/Downloaded/);
+	await app.getButton("Sources").click();
+	await page.getByRole("button", { name: /^Navidrome/ }).click();
+	await app.getButton("Rename source").click();
+	await app.sheet
+		.getByLabel("Name")
+		.fill("The old Navidrome server in the cupboard under the stairs");
+	await captureScreen(page, "sources-rename");
+	await app.getButton("Save").click();
+	await app.getButton("Remove").click();
+	await captureScreen(page, "sources-remove-with-downloads");
+});
+
 test("adding sources", async ({ app, backend, page }) => {
 	await app.launch("/sources");
 	await captureScreen(page, "sources-first");
