@@ -7,6 +7,7 @@ import { Card } from "~/components/card";
 import type { RestoreReport } from "~/core/backup/restore-report";
 import { Icon } from "~/primitives/icon";
 import { Text } from "~/primitives/text";
+import { useIsLargeText } from "~/theme/use-is-large-text";
 
 const COUNT_FIELDS = [
 	{ name: "playlistCount", icon: MusicPlaylist },
@@ -17,10 +18,11 @@ const COUNT_FIELDS = [
 
 export function RestoredCounts({ report }: { report: RestoreReport }): ReactElement {
 	const { t } = useTranslation("backup");
+	const isLargeText = useIsLargeText();
 	return (
 		<Card style={styles.grid}>
 			{COUNT_FIELDS.map(({ name, icon }) => (
-				<View key={name} style={styles.cell}>
+				<View key={name} style={styles.cell(isLargeText)}>
 					<Icon icon={icon} size={20} color={report[name] > 0 ? "accent" : "secondaryText"} />
 					<Text variant="callout" isTabular style={styles.text}>
 						{t(`report.${name}`, { count: report[name] })}
@@ -33,13 +35,13 @@ export function RestoredCounts({ report }: { report: RestoreReport }): ReactElem
 
 const styles = StyleSheet.create((theme) => ({
 	grid: { flexDirection: "row", flexWrap: "wrap", paddingRight: theme.space(1) },
-	cell: {
-		width: "50%",
+	cell: (isFullWidth: boolean) => ({
+		width: isFullWidth ? "100%" : "50%",
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.space(1),
 		paddingLeft: theme.space(2),
 		paddingVertical: theme.space(1),
-	},
+	}),
 	text: { flex: 1 },
 }));
