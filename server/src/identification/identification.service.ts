@@ -1,4 +1,6 @@
+import { availableParallelism } from "node:os";
 import { HttpStatus, Injectable } from "@nestjs/common";
+import pLimit from "p-limit";
 import {
 	AudioDecoder,
 	FfmpegUnavailableError,
@@ -20,6 +22,8 @@ const MIN_REPORTED_CONFIDENCE = 0.25;
 
 @Injectable()
 export class IdentificationService {
+	/** Starting a process blocks the event loop, and a burst of starts would stall every route. */
+	private readonly limitDecoding = pLimit(availableParallelism());
 	private activeRequestCount = 0;
 
 	constructor(
@@ -36,7 +40,8 @@ export class IdentificationService {
 		}
 		this.activeRequestCount++;
 		try {
-			return await this.loadMatches(await this.matchSamples(await this.decodeAudio(audio)));
+			const samples = await this.limitDecoding(() => this.decodeAudio(audio));
+			return await this.loadMatches(await this.matchSamples(samples));
 		} finally {
 			this.activeRequestCount--;
 		}
