@@ -6,6 +6,9 @@ export default defineConfig({
 	plugins: [swc.vite()],
 	test: {
 		include: ["{src,test,dev}/**/*.spec.ts"],
+		globalSetup: "test/build-server.ts",
+		// Loading Nest costs more than most files' tests. Each file has its own server and database.
+		isolate: false,
 		// Worker threads inherit this loader, which lets them run TypeScript sources.
 		execArgv: ["--import", "@swc-node/register/esm-register"],
 		maxWorkers: 2,

@@ -25,10 +25,14 @@ async function signInThroughMailRoute(email: string): Promise<Record<string, str
 	return { Authorization: `Bearer ${body.token}` };
 }
 
-it("has a subscribed test login, and prints its code", async () => {
+it("has a subscribed test login", async () => {
 	const headers = await signInThroughMailRoute("listener@tunebrook.test");
 	expect((await http.get("/entitlement").set(headers)).body.active).toBe(true);
-	expect(devServer.getOutput()).toMatch(/code for listener@tunebrook.test: \d{6}/);
+});
+
+it("prints each sign-in code", async () => {
+	await signInThroughMailRoute("reader@example.test");
+	expect(devServer.getOutput()).toMatch(/code for reader@example.test: \d{6}/);
 });
 
 it("lets the fake Billing set and remove a subscription", async () => {

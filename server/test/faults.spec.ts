@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 /** Starts the production entry point on the suite's database, in a process that can be killed. */
 async function startProcess(): Promise<ServerProcess & TestServer> {
-	const serverProcess = await startServerProcess("src/main.ts", server.environment);
+	const serverProcess = await startServerProcess("dist/main.js", server.environment);
 	onTestFinished(() => serverProcess.stop("SIGKILL"));
 	return { ...server, ...serverProcess, http: supertest(serverProcess.url) };
 }
@@ -146,7 +146,7 @@ describe("server process", () => {
 		["SMTP_URL", undefined],
 		["PORT", "http"],
 	])("exits with one line when %s is %s", async (name, value) => {
-		const result = await runEntry("src/main.ts", { ...server.environment, [name]: value });
+		const result = await runEntry("dist/main.js", { ...server.environment, [name]: value });
 		expect(result.exitCode).toBe(1);
 		expect(result.stderr).toMatch(new RegExp(`^Invalid configuration: ${name} .*\n$`));
 	});

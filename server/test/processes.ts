@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn } from "node:child_process";
+import { type ChildProcess, type ChildProcessWithoutNullStreams, spawn } from "node:child_process";
 import { once } from "node:events";
 import { text } from "node:stream/consumers";
 import { fileURLToPath } from "node:url";
@@ -12,18 +12,22 @@ export interface ServerProcess {
 	stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-function spawnEntry(entry: string, environment: Environment, entryArguments: string[] = []) {
-	return spawn(
-		process.execPath,
-		["--import", "@swc-node/register/esm-register", entry, ...entryArguments],
-		{
-			cwd: fileURLToPath(new URL("..", import.meta.url)),
-			env: { PATH: process.env.PATH, NO_COLOR: "1", ...environment },
-		},
-	);
+/** `entry` is a file of the build in dist/, or a TypeScript file that the build omits. */
+function spawnEntry(
+	entry: string,
+	environment: Environment,
+	entryArguments: string[] = [],
+): ChildProcessWithoutNullStreams {
+	const loaderArguments = entry.endsWith(".ts")
+		? ["--import", "@swc-node/register/esm-register"]
+		: [];
+	return spawn(process.execPath, [...loaderArguments, entry, ...entryArguments], {
+		cwd: fileURLToPath(new URL("..", import.meta.url)),
+		env: { PATH: process.env.PATH, NO_COLOR: "1", ...environment },
+	});
 }
 
-/** Runs the TypeScript file `entry` to its end. */
+/** Runs `entry` to its end. */
 export async function runEntry(
 	entry: string,
 	environment: Environment,

@@ -1,12 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { days } from "@nestjs/throttler";
+import { AccountRepository } from "../src/account/account.repository.js";
 import { EntitlementService } from "../src/entitlement/entitlement.service.js";
+import { SessionService } from "../src/session/session.service.js";
 import type { TestServer } from "./test-server.js";
 
 export interface TestUser {
 	email: string;
 	token: string;
 	headers: { Authorization: string };
+}
+
+function createTestUser(email: string, token: string): TestUser {
+	return { email, token, headers: { Authorization: `Bearer ${token}` } };
 }
 
 export function createEmail(): string {
@@ -26,14 +32,17 @@ export async function requestCode(server: TestServer, email: string): Promise<st
 export async function signIn(server: TestServer, email = createEmail()): Promise<TestUser> {
 	const code = await requestCode(server, email);
 	const { body } = await server.http.post("/auth/verify-code").send({ email, code }).expect(200);
-	return { email, token: body.token, headers: { Authorization: `Bearer ${body.token}` } };
+	return createTestUser(email, body.token);
 }
 
+/** Issues the session without a code, whose two scrypt hashes cost more than most tests. */
 export async function signInSubscriber(
-	server: TestServer,
+	{ app }: TestServer,
 	expiresAt = new Date(Date.now() + days(1)),
 ): Promise<TestUser> {
-	const user = await signIn(server);
-	await server.app.get(EntitlementService).grantEntitlement(user.email, expiresAt);
-	return user;
+	const email = createEmail();
+	await app.get(EntitlementService).grantEntitlement(email, expiresAt);
+	const accountId = await app.get(AccountRepository).findOrCreateId(email);
+	const { token } = await app.get(SessionService).create(accountId);
+	return createTestUser(email, token);
 }

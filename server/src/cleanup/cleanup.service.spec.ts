@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { signIn } from "../../test/sign-in.js";
+import { createEmail, requestCode, signIn } from "../../test/sign-in.js";
 import { useTestServer } from "../../test/use-test-server.js";
 import { CleanupService } from "./cleanup.service.js";
 
@@ -15,3 +15,18 @@ it("deletes expired sessions and keeps the others", async () => {
 	expect(await server.database.query("SELECT 1 FROM sessions")).toHaveLength(1);
 	await server.http.get("/entitlement").set(user.headers).expect(200);
 });
+
+it.each(["sign_in_codes", "rate_limit_windows"])(
+	"deletes the expired rows of %s",
+	async (table) => {
+		await requestCode(server, createEmail());
+		const expiredRows = await server.database.query(
+			`UPDATE ${table} SET expires_at = now() RETURNING 1`,
+		);
+		expect(expiredRows).not.toHaveLength(0);
+
+		await server.app.get(CleanupService).deleteExpiredRows();
+
+		expect(await server.database.query(`SELECT 1 FROM ${table}`)).toEqual([]);
+	},
+);

@@ -52,7 +52,7 @@ describe("at the expiry boundaries", () => {
 describe("entitlement:grant", () => {
 	function runGrant(...commandArguments: string[]): ReturnType<typeof runEntry> {
 		const { DATABASE_URL } = server.environment;
-		const entry = "src/entitlement/grant-entitlement.command.ts";
+		const entry = "dist/entitlement/grant-entitlement.command.js";
 		return runEntry(entry, { DATABASE_URL }, ...commandArguments);
 	}
 

@@ -14,6 +14,7 @@ const EXCERPT = `${createMelodySource(2, SONG_SECONDS)},atrim=7.31:17.31,asetpts
 
 const server = useTestServer();
 let directory: string;
+let excerpt: Buffer;
 
 beforeAll(async () => {
 	directory = await mkdtemp(join(tmpdir(), "tunebrook-identify-"));
@@ -24,6 +25,7 @@ beforeAll(async () => {
 	await writeFile(join(directory, "2.lrc"), "[00:01.00]Second");
 	await writeImage(join(directory, "cover.png"), 20, 20);
 	await server.app.get(ImportService).importDirectory(directory);
+	excerpt = await renderAudio(EXCERPT);
 	return () => rm(directory, { recursive: true });
 });
 
@@ -47,7 +49,7 @@ async function getAcceptedTitles(audio: Buffer): Promise<string[]> {
 }
 
 it("returns the tags, cover, lyrics and confidence of the match", async () => {
-	const [match] = await identifyAudio(await renderAudio(EXCERPT));
+	const [match] = await identifyAudio(excerpt);
 	expect(match).toMatchObject({
 		title: "Song 2",
 		artist: "Mara",
@@ -60,9 +62,8 @@ it("returns the tags, cover, lyrics and confidence of the match", async () => {
 });
 
 it("identifies an M4A file whose moov atom follows the audio", async () => {
-	const audio = await renderAudio(EXCERPT);
-	expect(audio.lastIndexOf("moov")).toBeGreaterThan(65_536);
-	expect(await getAcceptedTitles(audio)).toEqual(["Song 2"]);
+	expect(excerpt.lastIndexOf("moov")).toBeGreaterThan(65_536);
+	expect(await getAcceptedTitles(excerpt)).toEqual(["Song 2"]);
 });
 
 it.each(["webm", "opus", "wav", "aac"])("identifies a .%s upload", async (extension) => {
@@ -99,7 +100,7 @@ it.each([
 	["an empty file", async () => Buffer.alloc(0)],
 	["text", async () => Buffer.from("not audio\n".repeat(100_000))],
 	["an image", () => readFile(join(directory, "cover.png"))],
-	["an M4A file without its moov atom", async () => (await renderAudio(EXCERPT)).subarray(0, 9000)],
+	["an M4A file without its moov atom", async () => excerpt.subarray(0, 9000)],
 	["a format outside the whitelist", () => readFile(join(directory, "2.flac"))],
 	["a playlist", async () => Buffer.from(`ffconcat version 1.0\nfile '${directory}/2.flac'\n`)],
 ])("answers 422 for %s", async (_case, createAudio) => {
@@ -130,12 +131,11 @@ it("answers 400 for a truncated multipart body", async () => {
 });
 
 it("answers each request of a burst with a match or IDENTIFICATION_BUSY, and recovers", async () => {
-	const audio = await renderAudio(EXCERPT);
-	const responses = await Promise.all(Array.from({ length: 24 }, () => uploadAudio(audio)));
+	const responses = await Promise.all(Array.from({ length: 24 }, () => uploadAudio(excerpt)));
 	for (const { body } of responses) {
 		expect(["Song 2", "IDENTIFICATION_BUSY"]).toContain(body.code ?? body.matches[0].title);
 	}
-	expect(await getAcceptedTitles(audio)).toEqual(["Song 2"]);
+	expect(await getAcceptedTitles(excerpt)).toEqual(["Song 2"]);
 });
 
 it("disables only identification when ffmpeg is missing", async () => {

@@ -99,7 +99,7 @@ it.each([
 it("prints the imported and rejected counts from the command", async () => {
 	await writeFile(file, `${JSON.stringify(alpha)}\n{broken\n${JSON.stringify(beta)}\n`);
 	const { DATABASE_URL } = server.environment;
-	const result = await runEntry("src/radio/import-stations.command.ts", { DATABASE_URL }, file);
+	const result = await runEntry("dist/radio/import-stations.command.js", { DATABASE_URL }, file);
 	expect(result).toMatchObject({
 		exitCode: 0,
 		stdout: expect.stringContaining("Imported 2, rejected 1, removed 0\n  malformed record: 1"),

@@ -9,7 +9,7 @@ import { useTestServer } from "../../../test/use-test-server.js";
 import type { LookupMatchDto } from "../catalog.dto.js";
 import { ImportService, type ImportSummary } from "./import.service.js";
 
-const COMMAND = "src/catalog/import-catalog.command.ts";
+const COMMAND = "dist/catalog/import-catalog.command.js";
 const LRC = "[00:01.00]Été\n[00:02.00]Tide";
 
 const server = useTestServer();
@@ -48,8 +48,8 @@ it.each(["mp3", "flac", "m4a", "ogg", "opus", "wav", "wma"])(
 	},
 );
 
-it("reads all seven tags, and keeps a slash in an ID3v2.3 artist", async () => {
-	const tags = { title: "Tide", artist: "AC/DC", album: "Sea", genre: "Rock" };
+it("reads all seven tags", async () => {
+	const tags = { title: "Tide", artist: "Mara", album: "Sea", genre: "Rock" };
 	await writeSong(join(directory, "a.mp3"), {
 		tags: { ...tags, album_artist: "Various", date: "1999", track: "3/9" },
 		outputArguments: ["-id3v2_version", "3"],
@@ -57,6 +57,15 @@ it("reads all seven tags, and keeps a slash in an ID3v2.3 artist", async () => {
 	await importDirectory();
 	const expected = { ...tags, albumArtist: "Various", year: 1999, trackNumber: 3 };
 	expect(await findRecording()).toMatchObject(expected);
+});
+
+it("keeps a slash in an ID3v2.3 artist", async () => {
+	await writeSong(join(directory, "a.mp3"), {
+		tags: { title: "Tide", artist: "AC/DC" },
+		outputArguments: ["-id3v2_version", "3"],
+	});
+	await importDirectory();
+	expect(await findRecording()).toMatchObject({ artist: "AC/DC" });
 });
 
 it("drops a year and a track number that the app would reject", async () => {
