@@ -2,6 +2,7 @@ import type { Services } from "~/core/create-services";
 import type { CloudProvider, ServerProvider } from "~/core/models/source";
 import { addFakeSource } from "../fakes/add-fake-source";
 import { callBackend } from "./backend-client";
+import { setFontScale } from "./font-scale";
 import { previewDevice } from "./preview-device";
 import type { BackendDescription } from "./preview-protocol";
 
@@ -9,6 +10,7 @@ import type { BackendDescription } from "./preview-protocol";
 export interface PreviewControls {
 	services: Services;
 	device: typeof previewDevice;
+	setFontScale: typeof setFontScale;
 	/** Signs in, includes every directory and scans. Returns the source id. */
 	addSource(provider: CloudProvider | ServerProvider): Promise<string>;
 }
@@ -29,6 +31,7 @@ export function exposePreviewControls(services: Services): void {
 	window.tunebrook = {
 		services,
 		device: previewDevice,
+		setFontScale,
 		async addSource(provider) {
 			const { fakeProvidersUrl, login } = await callBackend<BackendDescription>(
 				"backend",

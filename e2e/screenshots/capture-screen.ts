@@ -2,25 +2,13 @@ import { resolve } from "node:path";
 import AxeBuilder from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 import { runWithLargeText } from "./large-text";
+import { waitForAnimations } from "./wait-for-animations";
 
 const OUTPUT_DIRECTORY = resolve(__dirname, "../../screenshots");
 const PHONE_SIZE = { width: 390, height: 844 };
 const SMALL_PHONE_SIZE = { width: 320, height: 568 };
-/** Covers fade in and sheets spring into place after a change of size or theme. */
-const ANIMATION_DURATION_MS = 600;
-/** On a busy machine a layout can take several slow frames to start its animation. */
-const LAYOUT_FRAME_COUNT = 8;
 
 type ThemeName = "light" | "dark";
-
-async function waitForAnimations(page: Page): Promise<void> {
-	await page.evaluate(async (frameCount) => {
-		for (let frame = 0; frame < frameCount; frame++) {
-			await new Promise(requestAnimationFrame);
-		}
-	}, LAYOUT_FRAME_COUNT);
-	await page.waitForTimeout(ANIMATION_DURATION_MS);
-}
 
 /** Uses the app's setting, because Chromium can drop the event of an emulated color scheme. */
 function setTheme(page: Page, theme: ThemeName): Promise<void> {

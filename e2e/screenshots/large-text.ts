@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { waitForAnimations } from "./wait-for-animations";
 
 /** Android's largest font scale, and the one that WCAG requires. */
 const FONT_SCALE = 2;
@@ -34,13 +35,18 @@ function setLargeTextSizes(fontScale: number): void {
 	}
 }
 
-/**
- * Runs `action` with the rendered text enlarged as by a phone's font scale.
- * `useWindowDimensions().fontScale` stays 1, because a browser has no such setting.
- */
+/** The controls are absent after a failed start, whose screen does not read the font scale. */
+async function setLayoutFontScale(page: Page, fontScale: number): Promise<void> {
+	await page.evaluate((scale) => window.tunebrook?.setFontScale(scale), fontScale);
+	await waitForAnimations(page);
+}
+
+/** Runs `action` with the layouts and the rendered text enlarged as by a phone's font scale. */
 export async function runWithLargeText(page: Page, action: () => Promise<void>): Promise<void> {
+	await setLayoutFontScale(page, FONT_SCALE);
 	await page.evaluate(setLargeTextSizes, FONT_SCALE);
 	const styleElement = await page.addStyleTag({ content: LARGE_TEXT_STYLES });
 	await action();
 	await styleElement.evaluate((element: Element) => element.remove());
+	await setLayoutFontScale(page, 1);
 }
