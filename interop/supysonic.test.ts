@@ -148,9 +148,12 @@ describe("a real Supysonic", () => {
 		expect(await listTitles(services)).toEqual([SONG_TAGS.title, "Lossless"]);
 	});
 
-	it("reveals ALAC, and has no placeholder for an absent tag", async () => {
+	it("reveals ALAC in an M4A file", async () => {
+		expect(await findSong(await scanMusic(), "Lossless")).toMatchObject({ codec: "alac" });
+	});
+
+	it("has no placeholder for an absent tag", async () => {
 		expect(await findSong(await scanMusic(), "Lossless")).toMatchObject({
-			codec: "alac",
 			artist: null,
 			album: null,
 		});
@@ -175,10 +178,15 @@ describe("a real Supysonic", () => {
 		expect(format).toMatchObject({ container: "MPEG", bitrate: 128_000 });
 	});
 
-	it("serves the cover and the lyrics", async () => {
+	it("serves the cover", async () => {
 		const services = await scanMusic();
 		const track = await findSong(services, SONG_TAGS.title);
 		expect(await services.covers.getCoverUri(track.coverRef ?? "", "large")).not.toBeNull();
+	});
+
+	it("serves the lyrics", async () => {
+		const services = await scanMusic();
+		const track = await findSong(services, SONG_TAGS.title);
 		expect((await services.lyrics.getLyrics(track))?.lines).toEqual([
 			{ timeMs: 1000, text: "First line" },
 		]);
