@@ -64,7 +64,7 @@ export function CuratedFilters({ filter, onChange }: CuratedFiltersProps): React
 
 function CountryFlag({ countryCode }: { countryCode: string }): ReactElement {
 	return (
-		<Text aria-hidden variant="section" allowFontScaling={false} isCentered style={styles.flag}>
+		<Text aria-hidden allowFontScaling={false} isCentered style={styles.flag}>
 			{getEmojiFlag(countryCode as TCountryCode)}
 		</Text>
 	);
