@@ -15,6 +15,17 @@ async function expectRows(app: AppDriver, titles: string[]): Promise<void> {
 	await expect(rows).toHaveText(titles.map((title) => new RegExp(`^${title}`)));
 }
 
+/** Moves at once, because the delay in `app.drag` can reach the row's long press. */
+async function swipeRow(app: AppDriver, title: string): Promise<void> {
+	const row = app.getTrackRow(title);
+	const { mouse } = app.page;
+	await row.hover();
+	const box = await row.boundingBox();
+	await mouse.down();
+	await mouse.move(0, Number(box?.y) + Number(box?.height) / 2, { steps: 10 });
+	await mouse.up();
+}
+
 test.beforeEach(async ({ app }) => {
 	await app.launch();
 	await app.scanPhone();
@@ -46,7 +57,7 @@ test("a drag reorders, a swipe removes, Undo restores and a tap plays", async ({
 
 	await app.drag(app.getButton("Reorder song 3"), { y: -70 });
 	await expectRows(app, ["Café del Mar", "Apogee", "Cairn"]);
-	await app.drag(app.getTrackRow("Apogee"), { x: -160 });
+	await swipeRow(app, "Apogee");
 	await expectRows(app, ["Café del Mar", "Cairn"]);
 	await app.getButton("Undo").click();
 	await expectRows(app, ["Café del Mar", "Apogee", "Cairn"]);

@@ -11,6 +11,7 @@ import {
 import { captureScreen } from "./capture-screen";
 
 const LONG_TITLE_QUERY = "Variations on a Theme";
+const LONG_PRESS_MS = 1000;
 
 test("Player and sleep timer", async ({ app, page }) => {
 	await app.launch();
@@ -33,6 +34,24 @@ test("Player and sleep timer", async ({ app, page }) => {
 	await captureScreen(page, "player-long-title");
 	await page.getByRole("button", { name: /^Sleep timer: / }).click();
 	await captureScreen(page, "player-sleep-active");
+});
+
+test("Sleep timer choices", async ({ app, page }) => {
+	await app.launch("/player");
+	await expect(page.getByText("Nothing is playing")).toBeVisible();
+	await captureScreen(page, "player-empty");
+	await app.scanPhone();
+	await playTitles(app, ["Cairn"]);
+	await app.expectPlaying("Cairn");
+	await pauseAt(app, 4000);
+	await app.getButton("Sleep timer").click();
+	await captureScreen(page, "player-sleep-presets");
+	await app.getButton("End of track").click();
+	await captureScreen(page, "player-end-of-track");
+	await app.getButton("Sleep timer: End of track").click();
+	await app.getButton("Custom").click();
+	await page.getByRole("textbox", { name: "Hours" }).fill("13");
+	await captureScreen(page, "player-sleep-invalid");
 });
 
 test("Buffering and radio", async ({ app, page, backend }) => {
@@ -104,6 +123,54 @@ test("Lyrics", async ({ app, page }) => {
 	await captureScreen(page, "lyrics-not-found");
 });
 
+test("Queue sheets, offline", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await app.addSource("navidrome");
+	await playTitles(app, ["Café del Mar", "Low Tide", LONG_TITLE_QUERY, "Cairn"]);
+	await app.expectPlaying("Café del Mar");
+	await pauseAt(app, 5000);
+	await app.setNetwork("none");
+	await openPlayer(app);
+	await app.getButton("Shuffle: off").click();
+	await app.getButton("Queue").click();
+	await app.getButton("Clear").click();
+	await captureScreen(page, "queue-clear");
+	await app.getButton("Cancel").click();
+	await page.getByRole("button", { name: /^Variations/ }).click({ delay: LONG_PRESS_MS });
+	await expect(app.getButton("Remove from queue")).toBeVisible();
+	await captureScreen(page, "queue-menu");
+});
+
+test("Lyrics sheets and errors", async ({ app, page }) => {
+	await app.launch();
+	await app.scanPhone();
+	await playTitles(app, ["Café del Mar"]);
+	await app.expectPlaying("Café del Mar");
+	await pauseAt(app, 15_000);
+	await openPlayer(app);
+	await app.getButton("Lyrics").click();
+	await app.getButton("Lyrics options").click();
+	await captureScreen(page, "lyrics-menu");
+	await app.getButton("Edit").click();
+	await page
+		.getByRole("textbox", { name: "Lyrics" })
+		.fill("[00:02.00]The shutters open on the bay\nThe tide will come and count them up");
+	await app.getButton("Save").click();
+	await expect(page.getByText("has no time")).toBeVisible();
+	await captureScreen(page, "lyrics-editor-error");
+	await app.getButton("Close").click();
+	await app.getButton("Discard").click();
+	await app.getButton("Lyrics options").click();
+	await app.getButton("Delete").click();
+	await captureScreen(page, "lyrics-delete");
+	await app.getButton("Delete lyrics").click();
+	await page.route(/\/lyrics\?/, (route) => route.abort());
+	await app.getButton("Fetch online").click();
+	await expect(page.getByText("Can't reach the server")).toBeVisible();
+	await captureScreen(page, "lyrics-unreachable");
+});
+
 test("Queue fast scroller", async ({ app, page }) => {
 	await app.launch();
 	await app.scanPhone();
@@ -141,6 +208,9 @@ test("Samples offline", async ({ app, page }) => {
 	await app.getTab("Samples").click();
 	await expect(page.getByText("Samples needs songs")).toBeVisible();
 	await captureScreen(page, "samples-offline");
+	await app.setNetwork("wifi");
+	await expect(app.getButton("Play samples")).toBeVisible();
+	await captureScreen(page, "samples-reconnected");
 });
 
 test("Samples", async ({ app, page }) => {
