@@ -1,3 +1,4 @@
+import "~/i18n";
 import { expect, it, jest } from "@jest/globals";
 import { render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
