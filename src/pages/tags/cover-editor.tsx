@@ -17,7 +17,7 @@ import { useServices } from "~/state/services";
 import { useIsLargeText } from "~/theme/use-is-large-text";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import type { EditorSubject } from "./use-editor-subject";
-import type { TagForm } from "./use-tag-editor";
+import { STORE_COVER_MUTATION_KEY, type TagForm } from "./use-tag-editor";
 
 const COVER_SIZE = 132;
 const NARROW_COVER_SIZE = 104;
@@ -44,6 +44,7 @@ export function CoverEditor({
 		}
 	};
 	const coverPicker = useMutation({
+		mutationKey: STORE_COVER_MUTATION_KEY,
 		mutationFn: async () => {
 			const uri = await platform.imageTools.pickSquareImage();
 			if (uri !== null) {

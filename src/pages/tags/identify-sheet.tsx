@@ -12,7 +12,7 @@ import { Button } from "~/primitives/button";
 import { ProgressRing } from "~/primitives/progress";
 import { Text } from "~/primitives/text";
 import { LevelDial } from "./level-dial";
-import { formatMatchDetails, MatchCover } from "./match-parts";
+import { describeMatch, MatchCover } from "./match-parts";
 import { FailureNotice, SheetMessage, SheetNotice } from "./sheet-notice";
 import { useIdentification } from "./use-identification";
 
@@ -74,7 +74,7 @@ function IdentifySheet({ signal, onApply, onClose }: IdentifySheetProps): ReactE
 		<SheetMessage
 			picture={<MatchPicture match={match} />}
 			title={match.title}
-			message={`${match.artist}\n${formatMatchDetails(match)}`.trim()}
+			message={describeMatch(match)}
 		>
 			<Button
 				label={t("match.apply")}

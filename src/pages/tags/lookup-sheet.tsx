@@ -20,7 +20,7 @@ import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
 import { formatDuration, joinDetails } from "~/state/format";
 import { useServices } from "~/state/services";
-import { formatMatchDetails, MatchCover } from "./match-parts";
+import { describeMatch, MatchCover } from "./match-parts";
 import { FailureNotice, SheetNotice } from "./sheet-notice";
 
 const MATCH_COVER_SIZE = 64;
@@ -106,7 +106,7 @@ function MatchRow({ match, onPress }: MatchRowProps): ReactElement {
 				<Text variant="rowTitle" numberOfLines={2}>
 					{match.title}
 				</Text>
-				<Text variant="secondary">{joinDetails(match.artist, formatMatchDetails(match))}</Text>
+				<Text variant="secondary">{describeMatch(match)}</Text>
 				<Text variant="secondary" color="accent" isTabular>
 					{joinDetails(
 						t("lookUp.score", { percent: Math.round(match.score * 100) }),

@@ -21,6 +21,8 @@ export function MatchCover({ match, ...props }: MatchCoverProps): ReactElement {
 	);
 }
 
-export function formatMatchDetails({ album, year, lyrics }: CatalogMatch): string {
-	return joinDetails(album, year, lyrics !== null && i18n.t("tags:match.includesLyrics"));
+/** The artist has a line of its own. */
+export function describeMatch({ artist, album, year, lyrics }: CatalogMatch): string {
+	const details = joinDetails(album, year, lyrics !== null && i18n.t("tags:match.includesLyrics"));
+	return `${artist}\n${details}`.trim();
 }

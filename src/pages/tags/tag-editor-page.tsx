@@ -34,7 +34,8 @@ function TagEditorForm(subject: EditorSubject): ReactElement {
 	const { t } = useTranslation(["tags", "common"]);
 	const { track, sourceCoverRef } = subject;
 	const source = useServices().sources.getSource(track.sourceId);
-	const { form, appliedMatch, identifySong, lookUpSong, saveEdit } = useTagEditor(track);
+	const { form, appliedMatch, isStoringCover, identifySong, lookUpSong, saveEdit } =
+		useTagEditor(track);
 	const customCoverRef = useWatch({ control: form.control, name: "customCoverRef" });
 	return (
 		<FormScreen
@@ -47,6 +48,7 @@ function TagEditorForm(subject: EditorSubject): ReactElement {
 					variant="text"
 					isCompact
 					isLoading={form.formState.isSubmitting}
+					isDisabled={isStoringCover}
 					onPress={saveEdit}
 				/>
 			}

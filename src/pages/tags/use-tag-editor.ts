@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -26,10 +27,14 @@ interface TagEditor {
 	form: TagForm;
 	/** The last match that filled the form. */
 	appliedMatch: CatalogMatch | null;
+	/** A save at this time would leave the new cover out. */
+	isStoringCover: boolean;
 	identifySong(): void;
 	lookUpSong(): void;
 	saveEdit(): void;
 }
+
+export const STORE_COVER_MUTATION_KEY = ["storeEditorCover"];
 
 const USER_CHANGE = { shouldDirty: true, shouldValidate: true };
 
@@ -52,13 +57,19 @@ export function useTagEditor(track: Track): TagEditor {
 		}
 	}, [isSaved]);
 
+	const isStoringCover = useIsMutating({ mutationKey: STORE_COVER_MUTATION_KEY }) > 0;
+	const { mutateAsync: storeCover } = useMutation({
+		mutationKey: STORE_COVER_MUTATION_KEY,
+		mutationFn: (match: CatalogMatch) => storeMatchCover(services.covers, match),
+	});
+
 	const applyMatch = (match: CatalogMatch): Promise<void> =>
 		runAction(async () => {
 			for (const name of TAG_NAMES.filter((candidate) => match[candidate] !== null)) {
 				form.setValue(name, String(match[name]), USER_CHANGE);
 			}
 			form.setValue("onlineLyricsText", match.lyrics?.text ?? null, USER_CHANGE);
-			const coverRef = await storeMatchCover(services.covers, match);
+			const coverRef = await storeCover(match);
 			if (coverRef !== null) {
 				form.setValue("customCoverRef", coverRef, USER_CHANGE);
 			}
@@ -84,6 +95,7 @@ export function useTagEditor(track: Track): TagEditor {
 	return {
 		form,
 		appliedMatch,
+		isStoringCover,
 		identifySong: () => showIdentifySheet(applyMatch),
 		lookUpSong,
 		saveEdit: () => runAction(submitForm, () => t("editor.saveFailed")),
