@@ -201,6 +201,19 @@ test("Lyrics lookup failures", async ({ app, page, lyricsApi }) => {
 	await captureScreen(page, "lyrics-offline");
 });
 
+test("Lyrics from a failing source", async ({ app, page }) => {
+	await app.launch();
+	await app.addSource("navidrome");
+	await playTitles(app, ["Low Tide"]);
+	await app.expectPlaying("Low Tide");
+	await pauseAt(app, 4000);
+	await openPlayer(app);
+	await page.route(/\/rest\/getLyrics/, (route) => route.fulfill({ status: 500 }));
+	await app.getButton("Lyrics").click();
+	await expect(page.getByText("Couldn't load the lyrics")).toBeVisible();
+	await captureScreen(page, "lyrics-load-failed");
+});
+
 test("Samples offline", async ({ app, page }) => {
 	await app.launch();
 	await app.addSource("navidrome");
