@@ -5,6 +5,7 @@ import type { AudioOutput } from "./audio-output";
 import type { InterruptionHandler } from "./interruption-handler";
 import type { NowPlaying, PlaybackMode, PlaybackNotice } from "./playback-mode";
 import {
+	type EntryPosition,
 	getCurrentEntryId,
 	isQueueShuffled,
 	type Queue,
@@ -153,6 +154,10 @@ export class PlaybackController {
 			this.dependencies.queueMode.pause();
 		}
 		this.dependencies.queueStore.dispatch({ type: "remove", entryId });
+	}
+
+	restoreQueueEntry(position: EntryPosition): void {
+		this.dependencies.queueStore.dispatch({ type: "restore", position });
 	}
 
 	clearQueue(): void {

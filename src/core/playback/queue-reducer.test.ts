@@ -3,8 +3,10 @@ import fc from "fast-check";
 import {
 	createEntryIds,
 	EMPTY_QUEUE,
+	type EntryPosition,
 	getCurrentEntryId,
 	getCurrentTrackId,
+	getEntryPosition,
 	type Queue,
 } from "./queue";
 import { type QueueAction, reduceQueue } from "./queue-reducer";
@@ -90,6 +92,17 @@ describe("shuffle", () => {
 			{ type: "unshuffle" },
 		);
 		expect(queue).toMatchObject({ trackIds: [1, 2, 6, 3, 5, 7], currentIndex: 1 });
+	});
+
+	test("a restored entry returns to its index in both orders", () => {
+		const queue = createQueue(trackIds, 0, SHUFFLE);
+		const position = getEntryPosition(queue, 12) as EntryPosition;
+		const restored = reduceQueue(reduceQueue(queue, { type: "remove", entryId: 12 }), {
+			type: "restore",
+			position,
+		});
+		expect(restored.trackIds).toEqual(queue.trackIds);
+		expect(reduceQueue(restored, { type: "unshuffle" }).trackIds).toEqual(trackIds);
 	});
 
 	test("each of the six orders of three tracks is about equally likely", () => {

@@ -2,6 +2,7 @@ import {
 	clampIndex,
 	createEntryIds,
 	EMPTY_QUEUE,
+	type EntryPosition,
 	getCurrentEntryId,
 	type Queue,
 	type QueueContext,
@@ -14,6 +15,7 @@ export type QueueAction =
 	| { type: "insertNext" | "append"; trackIds: readonly number[] }
 	| { type: "move"; entryId: number; toIndex: number }
 	| { type: "remove" | "jump"; entryId: number }
+	| { type: "restore"; position: EntryPosition }
 	| { type: "removeTracks"; trackIds: ReadonlySet<number> }
 	| { type: "mergeTracks"; survivingIds: ReadonlyMap<number, number> }
 	/** "shuffleAll" moves the current entry to the front and randomizes every other one. */
@@ -92,6 +94,15 @@ function removeEntry(queue: Queue, entryId: number): Queue {
 	};
 }
 
+function restoreEntry(queue: Queue, { trackId, index, originalIndex }: EntryPosition): Queue {
+	const entryId = queue.nextEntryId;
+	const original = queue.originalEntryIds;
+	return {
+		...moveEntry(insertTracks(queue, [trackId], false), entryId, index),
+		originalEntryIds: original && insertItems(original, originalIndex, [entryId]),
+	};
+}
+
 function removeTracks(queue: Queue, removedTrackIds: ReadonlySet<number>): Queue {
 	const isKept = (_id: number, index: number): boolean =>
 		!removedTrackIds.has(queue.trackIds[index] as number);
@@ -139,6 +150,8 @@ export function reduceQueue(queue: Queue, action: QueueAction): Queue {
 			return moveEntry(queue, action.entryId, action.toIndex);
 		case "remove":
 			return removeEntry(queue, action.entryId);
+		case "restore":
+			return restoreEntry(queue, action.position);
 		case "removeTracks":
 			return removeTracks(queue, action.trackIds);
 		case "mergeTracks":

@@ -89,3 +89,18 @@ export function createEntryIds(firstEntryId: number, entryCount: number): number
 export function clampIndex(index: number, entryCount: number): number {
 	return Math.max(0, Math.min(Math.trunc(index) || 0, entryCount - 1));
 }
+
+/** What is needed to put an entry back after its removal. */
+export interface EntryPosition {
+	trackId: number;
+	index: number;
+	/** The index in the unshuffled order. */
+	originalIndex: number;
+}
+
+export function getEntryPosition(queue: Queue, entryId: number): EntryPosition | null {
+	const index = queue.entryIds.indexOf(entryId);
+	const trackId = queue.trackIds[index];
+	const originalIndex = queue.originalEntryIds?.indexOf(entryId) ?? index;
+	return trackId === undefined ? null : { trackId, index, originalIndex };
+}

@@ -4,6 +4,7 @@ import { showActionSheet } from "~/components/sheets/action-sheet";
 import { confirmAction } from "~/components/sheets/confirm-sheet";
 import type { Track } from "~/core/models/track";
 import type { PlaybackController } from "~/core/playback/playback-controller";
+import { getEntryPosition } from "~/core/playback/queue";
 import { i18n } from "~/i18n";
 import { showUndoToast } from "~/primitives/toast";
 import { formatArtist } from "~/state/format";
@@ -11,18 +12,11 @@ import { formatArtist } from "~/state/format";
 const t = i18n.getFixedT(null, "player");
 
 export function removeEntry(playback: PlaybackController, entryId: number, title: string): void {
-	const { entryIds, trackIds } = playback.queue.get();
-	const index = entryIds.indexOf(entryId);
-	const trackId = trackIds[index];
-	if (trackId === undefined) {
-		return;
+	const position = getEntryPosition(playback.queue.get(), entryId);
+	if (position) {
+		playback.removeQueueEntry(entryId);
+		showUndoToast(t("queue.removed", { title }), () => playback.restoreQueueEntry(position));
 	}
-	playback.removeQueueEntry(entryId);
-	showUndoToast(t("queue.removed", { title }), () => {
-		const { nextEntryId } = playback.queue.get();
-		playback.addToQueue([trackId]);
-		playback.moveQueueEntry(nextEntryId, index);
-	});
 }
 
 export async function confirmAndClearQueue(playback: PlaybackController): Promise<void> {
