@@ -10,6 +10,8 @@ export default defineConfig({
 	testDir: "e2e",
 	testIgnore: "screenshots/**",
 	fullyParallel: true,
+	// The tests often wait for audio, so two workers also pay off on two cores.
+	workers: 2,
 	forbidOnly: true,
 	retries: 0,
 	timeout: 180_000,
