@@ -1,7 +1,7 @@
 import { Shuffle } from "iconsax-react-nativejs";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Button } from "~/primitives/button";
 import { PlayGlyph } from "~/primitives/glyphs";
@@ -13,7 +13,13 @@ import { SCREEN_MARGIN } from "~/theme/themes";
 import { useIsLargeText } from "~/theme/use-is-large-text";
 import { useIsNarrowScreen } from "~/theme/use-is-narrow-screen";
 import { ListSkeleton } from "../list-row";
-import { useHeaderCoverSize } from "./use-collection-scroll";
+
+const MAX_COVER_SIZE = 240;
+
+/** The size is even, so that a mosaic's halves meet without a seam. */
+export function useHeaderCoverSize(): number {
+	return Math.min(Math.round(useWindowDimensions().height / 8) * 2, MAX_COVER_SIZE);
+}
 
 interface CollectionHeaderProps {
 	renderCover: (size: number) => ReactNode;

@@ -6,23 +6,12 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { AlbumCover } from "~/components/cover/library-covers";
 import { CollectionDownloadButton } from "~/components/library/collection-download-button";
-import {
-	CollectionHeader,
-	CollectionSkeleton,
-	PlayButtons,
-} from "~/components/library/collection-header";
+import { CollectionHeader, PlayButtons } from "~/components/library/collection-header";
+import { CollectionScreen, type ScrollHandler } from "~/components/library/collection-screen";
 import { AlbumTrackRow } from "~/components/library/track-row";
-import {
-	type ScrollHandler,
-	useCollectionScroll,
-} from "~/components/library/use-collection-scroll";
-import { MenuButton } from "~/components/list-row";
 import { showAlbumMenu } from "~/components/menus/album-menu";
 import { getArtistHref } from "~/components/screen/navigation";
-import { Screen } from "~/components/screen/screen";
 import { SectionHeader } from "~/components/section-header";
-import { NotFoundState } from "~/components/states/not-found-state";
-import { QueryView } from "~/components/states/query-view";
 import type { Album, Track } from "~/core/models/track";
 import { Pressable } from "~/primitives/pressable";
 import { Text } from "~/primitives/text";
@@ -37,26 +26,15 @@ export function AlbumPage(): ReactElement {
 	const services = useServices();
 	const query = useRouteAlbum();
 	const album = query.data?.album;
-	const { isTitleHidden, handleScroll } = useCollectionScroll();
-
 	return (
-		<Screen
-			title={isTitleHidden ? album?.title : undefined}
-			tintCoverRef={album?.coverRef}
-			actions={
-				album && <MenuButton name={album.title} onPress={() => showAlbumMenu(services, album)} />
-			}
+		<CollectionScreen
+			query={query}
+			name={album?.title}
+			coverRef={album?.coverRef}
+			onOpenMenu={(data) => showAlbumMenu(services, data.album)}
 		>
-			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{(data) =>
-					data ? (
-						<AlbumContent album={data.album} tracks={data.tracks} onScroll={handleScroll} />
-					) : (
-						<NotFoundState />
-					)
-				}
-			</QueryView>
-		</Screen>
+			{(data, onScroll) => <AlbumContent {...data} onScroll={onScroll} />}
+		</CollectionScreen>
 	);
 }
 

@@ -4,23 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ArtistCover } from "~/components/cover/library-covers";
 import { AlbumTile } from "~/components/library/album-tile";
-import {
-	CollectionHeader,
-	CollectionSkeleton,
-	PlayButtons,
-} from "~/components/library/collection-header";
+import { CollectionHeader, PlayButtons } from "~/components/library/collection-header";
+import { CollectionScreen, type ScrollHandler } from "~/components/library/collection-screen";
 import { TrackRow } from "~/components/library/track-row";
-import {
-	type ScrollHandler,
-	useCollectionScroll,
-} from "~/components/library/use-collection-scroll";
-import { MenuButton } from "~/components/list-row";
 import { showArtistMenu } from "~/components/menus/artist-menu";
 import { PagedFlashList } from "~/components/paged-list/paged-flash-list";
-import { Screen } from "~/components/screen/screen";
 import { SectionHeader } from "~/components/section-header";
 import { NotFoundState } from "~/components/states/not-found-state";
-import { QueryView } from "~/components/states/query-view";
 import type { Album, Artist } from "~/core/models/track";
 import { joinDetails } from "~/state/format";
 import { createTrackSource } from "~/state/library";
@@ -36,26 +26,17 @@ export function ArtistPage(): ReactElement {
 	const services = useServices();
 	const query = useRouteArtist();
 	const artist = query.data?.artist;
-	const { isTitleHidden, handleScroll } = useCollectionScroll();
-
 	return (
-		<Screen
-			title={isTitleHidden ? artist?.name : undefined}
-			tintCoverRef={artist?.coverRef}
-			actions={
-				artist && <MenuButton name={artist.name} onPress={() => showArtistMenu(services, artist)} />
-			}
+		<CollectionScreen
+			query={query}
+			name={artist?.name}
+			coverRef={artist?.coverRef}
+			onOpenMenu={(data) => showArtistMenu(services, data.artist)}
 		>
-			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{(data) =>
-					data ? (
-						<ArtistContent artist={data.artist} albums={data.albums} onScroll={handleScroll} />
-					) : (
-						<NotFoundState />
-					)
-				}
-			</QueryView>
-		</Screen>
+			{(data, onScroll) => (
+				<ArtistContent artist={data.artist} albums={data.albums} onScroll={onScroll} />
+			)}
+		</CollectionScreen>
 	);
 }
 

@@ -2,20 +2,12 @@ import { router } from "expo-router";
 import { MusicPlaylist } from "iconsax-react-nativejs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CollectionSkeleton } from "~/components/library/collection-header";
+import { CollectionScreen, type ScrollHandler } from "~/components/library/collection-screen";
 import { TrackRow } from "~/components/library/track-row";
-import {
-	type ScrollHandler,
-	useCollectionScroll,
-} from "~/components/library/use-collection-scroll";
-import { MenuButton } from "~/components/list-row";
 import { showPlaylistMenu } from "~/components/menus/playlist-menu";
 import { PagedFlashList } from "~/components/paged-list/paged-flash-list";
 import { goBack } from "~/components/screen/navigation";
-import { Screen } from "~/components/screen/screen";
 import { EmptyState } from "~/components/states/empty-state";
-import { NotFoundState } from "~/components/states/not-found-state";
-import { QueryView } from "~/components/states/query-view";
 import type { Playlist, PlaylistItem } from "~/core/playlists/playlist";
 import { showUndoToast } from "~/primitives/toast";
 import { runAction } from "~/state/run-action";
@@ -28,31 +20,16 @@ export function PlaylistPage(): ReactElement {
 	const services = useServices();
 	const query = useRoutePlaylist();
 	const playlist = query.data;
-	const { isTitleHidden, handleScroll } = useCollectionScroll();
-
 	return (
-		<Screen
-			title={isTitleHidden || playlist?.trackCount === 0 ? playlist?.name : undefined}
-			tintCoverRef={playlist?.coverRefs[0]}
-			actions={
-				playlist && (
-					<MenuButton
-						name={playlist.name}
-						onPress={() => showPlaylistMenu(services, playlist, goBack)}
-					/>
-				)
-			}
+		<CollectionScreen
+			query={query}
+			name={playlist?.name}
+			coverRef={playlist?.coverRefs[0]}
+			hasListHeader={playlist?.trackCount !== 0}
+			onOpenMenu={(data) => showPlaylistMenu(services, data, goBack)}
 		>
-			<QueryView query={query} skeleton={<CollectionSkeleton />}>
-				{() =>
-					playlist ? (
-						<PlaylistContent playlist={playlist} onScroll={handleScroll} />
-					) : (
-						<NotFoundState />
-					)
-				}
-			</QueryView>
-		</Screen>
+			{(data, onScroll) => <PlaylistContent playlist={data} onScroll={onScroll} />}
+		</CollectionScreen>
 	);
 }
 
