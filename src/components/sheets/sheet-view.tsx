@@ -2,10 +2,11 @@ import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, StyleSheet as NativeStyleSheet, Pressable, View } from "react-native";
-import { useKeyboardState, useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
+import { useReanimatedKeyboardAnimation } from "react-native-keyboard-controller";
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
+import { useKeyboardHeight } from "~/primitives/use-keyboard-height";
 import { FADE_DURATION_MS, SNAP_SPRING } from "~/theme/motion";
 import { closeSheet, dismissSheet, removeSheet, type Sheet } from "./sheet-stack";
 
@@ -32,7 +33,7 @@ export function SheetView({ sheet, isTopSheet }: SheetViewProps): ReactElement {
 	}));
 	const topInset = insets.top + TOP_CLEARANCE;
 	const frameHeight = useSafeAreaFrame().height;
-	const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+	const keyboardHeight = useKeyboardHeight();
 	// A sheet that the keyboard lifts must scroll instead of passing the top of the screen.
 	const maximumHeight =
 		keyboardHeight > insets.bottom
