@@ -26,7 +26,7 @@ function setLargeTextSizes(fontScale: number): void {
 			: (maxFontSizeMultiplier ?? getMaximumScale(fiber.return));
 	}
 
-	for (const element of document.querySelectorAll<HTMLElement>("#root [dir=auto]")) {
+	for (const element of Array.from(document.querySelectorAll<HTMLElement>("#root [dir=auto]"))) {
 		const fiber = Object.entries(element).find(([key]) => key.startsWith("__reactFiber"))?.[1];
 		const scale = Math.min(fontScale, getMaximumScale(fiber));
 		const { fontSize, lineHeight } = getComputedStyle(element);
