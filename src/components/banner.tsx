@@ -29,19 +29,19 @@ export function Banner({ message, icon, tone = "neutral", action }: BannerProps)
 	useAnnouncement(tone === "error" ? message : undefined);
 	return (
 		<View role={tone === "error" ? "alert" : undefined} style={styles.banner(TONES[tone].fill)}>
-			{icon ? <Icon icon={icon} size={20} /> : <Spinner />}
 			<View style={styles.content}>
+				{icon ? <Icon icon={icon} size={20} /> : <Spinner />}
 				<Text variant="callout" style={styles.message}>
 					{message}
 				</Text>
-				{action && (
-					<Pressable onPress={action.onPress} style={styles.action}>
-						<Text variant="label" color={TONES[tone].action}>
-							{action.label}
-						</Text>
-					</Pressable>
-				)}
 			</View>
+			{action && (
+				<Pressable onPress={action.onPress} style={styles.action}>
+					<Text variant="label" color={TONES[tone].action}>
+						{action.label}
+					</Text>
+				</Pressable>
+			)}
 		</View>
 	);
 }
@@ -55,24 +55,25 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
 }
 
 const styles = StyleSheet.create((theme) => ({
+	// An action that would leave the content less than its basis wraps under it.
 	banner: (fill: ColorName) => ({
-		flexDirection: "row",
-		alignItems: "center",
-		gap: theme.space(1.25),
-		paddingHorizontal: theme.space(1.75),
-		borderRadius: theme.radius.tile,
-		backgroundColor: theme.colors[fill],
-	}),
-	// An action that would leave the message less than its basis wraps under it.
-	content: {
-		flex: 1,
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
 		justifyContent: "flex-end",
 		columnGap: theme.space(1.25),
+		paddingHorizontal: theme.space(1.75),
+		borderRadius: theme.radius.tile,
+		backgroundColor: theme.colors[fill],
+	}),
+	content: {
+		flexGrow: 1,
+		flexBasis: "60%",
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.space(1.25),
 	},
-	message: { flexGrow: 1, flexBasis: "55%", marginVertical: theme.space(1.5) },
+	message: { flex: 1, marginVertical: theme.space(1.5) },
 	action: {
 		minWidth: TOUCH_TARGET_SIZE,
 		minHeight: TOUCH_TARGET_SIZE,
