@@ -18,8 +18,9 @@ function spawnEntry(
 	environment: Environment,
 	entryArguments: string[] = [],
 ): ChildProcessWithoutNullStreams {
+	// These are the arguments of the "dev" script in package.json.
 	const loaderArguments = entry.endsWith(".ts")
-		? ["--import", "@swc-node/register/esm-register"]
+		? ["--disable-warning=DEP0205", "--import", "@swc-node/register/esm-register"]
 		: [];
 	return spawn(process.execPath, [...loaderArguments, entry, ...entryArguments], {
 		cwd: fileURLToPath(new URL("..", import.meta.url)),
