@@ -11,6 +11,7 @@ import { type ComponentType, type ReactElement, useEffect, useState } from "reac
 import { AppProviders } from "./components/app-providers";
 import { createServices, type Services } from "./core/create-services";
 import type { Platform } from "./core/platform";
+import { subscribeToSetting } from "./core/settings/subscribe-to-setting";
 import { runInBackground } from "./core/utilities/async";
 import { StartupErrorPage } from "./pages/shell/startup-error-page";
 import { applyThemeSetting } from "./theme";
@@ -35,8 +36,9 @@ export function registerApp(
 }
 
 function followThemeSetting({ settings }: Services): void {
-	applyThemeSetting(settings.get().theme);
-	settings.subscribe(({ theme }) => applyThemeSetting(theme));
+	const applyTheme = (): void => applyThemeSetting(settings.get().theme);
+	applyTheme();
+	subscribeToSetting(settings, "theme", applyTheme);
 }
 
 function Root({

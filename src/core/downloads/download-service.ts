@@ -1,6 +1,7 @@
 import { attachTracks } from "../library/library-rows";
 import type { PageRange } from "../models/sort";
 import type { DownloadState, Track } from "../models/track";
+import { subscribeToSetting } from "../settings/subscribe-to-setting";
 import type { ReadonlyValue } from "../utilities/observable-value";
 import type { DownloadDependencies } from "./dependencies";
 import { DownloadFiles } from "./download-files";
@@ -8,7 +9,6 @@ import { DownloadJobs } from "./download-jobs";
 import { DownloadQueue } from "./download-queue";
 import { DownloadRepository, type DownloadRow, type IdFilter } from "./download-repository";
 import type { WaitReason } from "./network-policy";
-import { subscribeToSetting } from "./subscribe-to-setting";
 import type { TransferService } from "./transfer-service";
 
 export interface DownloadItem extends Omit<DownloadRow, "trackId"> {

@@ -1,11 +1,11 @@
 import { getFileExtension } from "../models/audio-format";
 import type { Track } from "../models/track";
+import { subscribeToSetting } from "../settings/subscribe-to-setting";
 import { runInBackground, throwIfCancelled } from "../utilities/async";
 import type { ReadonlyValue } from "../utilities/observable-value";
 import { CacheStore } from "./cache-store";
 import type { DownloadDependencies } from "./dependencies";
 import type { WaitReason } from "./network-policy";
-import { subscribeToSetting } from "./subscribe-to-setting";
 import type { TransferService } from "./transfer-service";
 
 const STREAM_VARIANT = "stream";

@@ -1,6 +1,7 @@
 import type { Platform } from "../platform";
 import type { ObservableValue } from "../utilities/observable-value";
 import type { Settings } from "./settings";
+import { subscribeToSetting } from "./subscribe-to-setting";
 
 interface AppearanceSyncDependencies {
 	platform: Pick<Platform, "appLifecycle" | "systemAppearance">;
@@ -14,7 +15,7 @@ export function startAppearanceSync({ platform, settings }: AppearanceSyncDepend
 	}
 
 	applyTheme();
-	settings.subscribe(applyTheme);
+	subscribeToSetting(settings, "theme", applyTheme);
 	// iOS sets the color scheme on existing windows only, and a launch from the car creates none.
 	platform.appLifecycle.subscribeToForeground(applyTheme);
 }

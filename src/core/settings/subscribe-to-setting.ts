@@ -1,5 +1,5 @@
-import type { Settings } from "../settings/settings";
 import type { ReadonlyValue } from "../utilities/observable-value";
+import type { Settings } from "./settings";
 
 /** Calls `listener` when the setting `name` changes, and not for the other settings. */
 export function subscribeToSetting(
