@@ -10,7 +10,7 @@ export default defineConfig({
 	testDir: "e2e",
 	testIgnore: "screenshots/**",
 	fullyParallel: true,
-	// The tests often wait for audio, so two workers also pay off on two cores.
+	// The tests often wait for audio, so two workers shorten the run on two cores too.
 	workers: 2,
 	forbidOnly: true,
 	retries: 0,
